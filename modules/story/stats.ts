@@ -1,0 +1,19 @@
+import { holds, numberOf, type Facts } from './conditions'
+import type { StoryRepository } from './repository'
+import type { ItemDef, StatDef } from './types'
+
+export interface KnownStat extends StatDef {
+  value: number
+}
+
+/** The numbers that the reader may see: no flags, and nobody they have yet to meet. */
+export function knownStats(story: StoryRepository, facts: Facts): KnownStat[] {
+  return story
+    .getNumberDefs()
+    .filter((def) => holds(def.met, facts))
+    .map((def) => ({ ...def, value: numberOf(facts, def.key) }))
+}
+
+export function heldItems(story: StoryRepository, facts: Facts): ItemDef[] {
+  return facts.inventory.flatMap((key) => story.getItem(key) ?? [])
+}
