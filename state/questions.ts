@@ -1,0 +1,48 @@
+import { atom } from 'jotai/vanilla'
+import type { ManualSlot, Playthrough } from '@modules/saves'
+import type { SaveEntry } from './saveEntry'
+import { servicesAtom } from './services'
+import { isSettling } from './settling'
+
+/**
+ * What an action must know before it goes on. Every question takes `cancel`, and all but
+ * `pickSlot` take `confirm`. `unsaved` is progress that is in no slot and would be lost: where
+ * there is some, `keep` puts it in a slot first.
+ */
+export type Question =
+  | { kind: 'newGame' | 'load'; unsaved: Playthrough }
+  | { kind: 'restartChapter'; unsaved: Playthrough | null }
+  | { kind: 'delete'; entry: SaveEntry; unsaved: Playthrough | null }
+  /** New Game or loading would replace an autosave that may be good but cannot be opened. */
+  | { kind: 'replaceAutosave'; state: 'unreadable' | 'newer' }
+  /** Takes the slot of one of `entries`. */
+  | { kind: 'pickSlot'; entries: SaveEntry<ManualSlot>[] }
+  | { kind: 'overwrite'; entry: SaveEntry<ManualSlot> }
+
+export type Answer = 'confirm' | 'keep' | 'cancel' | ManualSlot
+
+interface Asked {
+  question: Question
+  at: number
+  resolve(answer: Answer): void
+}
+
+const askedAtom = atom<Asked | null>(null)
+
+/** The one question on show. The action that asked it waits for `answerAtom`. */
+export const questionAtom = atom((get) => get(askedAtom)?.question ?? null)
+
+export const askAtom = atom(null, (get, set, question: Question): Promise<Answer> => {
+  const at = get(servicesAtom).clock.now()
+  return new Promise((resolve) => set(askedAtom, { question, at, resolve }))
+})
+
+/** An answer to a question that has already gone does nothing. */
+export const answerAtom = atom(null, (get, set, question: Question, answer: Answer): void => {
+  const asked = get(askedAtom)
+  if (asked?.question !== question) return
+  // This question opens where the slot was just tapped, so a double tap could confirm it unread.
+  if (question.kind === 'overwrite' && answer === 'confirm' && isSettling(get, asked.at)) return
+  set(askedAtom, null)
+  asked.resolve(answer)
+})
