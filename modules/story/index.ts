@@ -1,3 +1,4 @@
+export { openBundle, type StoryBundle } from './bundle'
 export { changeLine, changesBetween, type Change } from './changes'
 export { enabledChoices, visibleChoices } from './choices'
 export { holds, numberOf, type Facts } from './conditions'

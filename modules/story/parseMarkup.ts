@@ -22,7 +22,10 @@ export class MarkupError extends Error {
   }
 }
 
-const MARK = /(\\[^\w\s]|\[(?:(?:else )?if\b[^[\]]*|else|\/if)\]|\{[^{}\n]*\}|\*|\n\n)/
+export const TAG = /\[(?:(?:else )?if\b[^[\]]*|else|\/if)\]/
+
+/** An escaped character, a tag, a token, an asterisk or a paragraph break. */
+const MARK = new RegExp(`(\\\\[^\\w\\s]|${TAG.source}|\\{[^{}\\n]*\\}|\\*|\\n\\n)`)
 
 export function parseMarkup(
   source: string,

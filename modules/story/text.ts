@@ -9,7 +9,9 @@ export interface Span {
 
 export type Paragraph = Span[]
 
-export function branchShown(branches: Branch[], facts: Facts): Branch | undefined {
+const CLOSING_MARK = /^(?:[,;:!?”)]|\.(?![.\d]))/
+
+function branchShown(branches: Branch[], facts: Facts): Branch | undefined {
   return branches.find((branch) => holds(branch.condition, facts))
 }
 
@@ -20,10 +22,11 @@ export function renderText(markup: string, facts: Facts): Paragraph[] {
   let italic = false
   let spaceOwed = false
 
-  // A space waits for the next word, so that a hidden passage leaves no double or trailing one.
+  // A space waits for the next word, so that a hidden passage leaves no stray one behind.
   function write(text: string): void {
     const words = text.trim()
     if (text.startsWith(' ')) spaceOwed = true
+    else if (CLOSING_MARK.test(text)) spaceOwed = false
     if (!words) return
     const last = spans[spans.length - 1]
     if (last && spaceOwed) last.text += ' '

@@ -1,0 +1,70 @@
+import type { Choice, Condition, Scene, Story, StoryRepository } from '@modules/story'
+
+export interface Place {
+  file: string
+  line: number
+}
+
+export interface Fault extends Place {
+  message: string
+  /** A file not yet written could mend it, so `story:check` lists it as a note. */
+  looseEnd?: boolean
+}
+
+/** One arm of an `[if]`. */
+export interface Passage {
+  place: Place
+  /** With the arms above it and the blocks around it. */
+  shownWhen: Condition
+  /** Its tag and first few words. */
+  excerpt: string
+}
+
+export interface BookText {
+  paragraphs: string[]
+  passages: Passage[]
+  words: number
+}
+
+export interface BookChoice {
+  place: Place
+  choice: Choice
+  /** Its `if:`, without the rest of its chain. */
+  own?: Condition
+  /** The id of its chain's first choice. The reader sees one option for each chain. */
+  option: string
+  /** Absent where it borrows the text above. */
+  text?: BookText
+}
+
+export interface BookScene {
+  place: Place
+  scene: Scene
+  text: BookText
+  choices: BookChoice[]
+}
+
+/** A condition, wherever it was written. */
+export interface Reading {
+  place: Place
+  condition: Condition
+  sceneId?: string
+}
+
+/** The compiled story, with what the checks and the writer's tools need to know of its source. */
+export interface Book {
+  story: Story
+  repository: StoryRepository
+  scenes: Map<string, BookScene>
+  flagPlaces: Map<string, Place>
+  chapterPlaces: Map<string, Place>
+  readings: Reading[]
+}
+
+export function passagesOf({ text, choices }: BookScene): Passage[] {
+  return [...text.passages, ...choices.flatMap((choice) => choice.text?.passages ?? [])]
+}
+
+export function targetsOf({ scene }: BookScene): string[] {
+  return scene.choices.map((choice) => choice.targetSceneId)
+}

@@ -1,0 +1,56 @@
+import path from 'node:path'
+import type { Book, Fault, Place } from './book'
+import { compileBook } from './compile'
+import type { Size } from './measure'
+import { isDraft, readSourceFiles } from './source/files'
+
+export const SOURCE_OPTION = { source: { type: 'string', default: 'story' } } as const
+
+/** Something for the writer to mend, shown without a stack trace. */
+export class CommandError extends Error {}
+
+export function runCommand(command: () => void): void {
+  // A reader such as `head` may close the pipe early.
+  process.stdout.on('error', () => process.exit())
+  try {
+    command()
+  } catch (error) {
+    // Node gives a code to bad arguments and to files that it cannot read.
+    if (!(error instanceof CommandError || (error instanceof Error && 'code' in error))) throw error
+    console.error(error.message)
+    process.exitCode = 1
+  }
+}
+
+export function count(amount: number, noun: string): string {
+  return `${amount.toLocaleString('en-US')} ${noun}${amount === 1 ? '' : 's'}`
+}
+
+export function describeSize({ words, scenes, decisions }: Size): string {
+  return `${count(words, 'word')}, ${count(scenes, 'scene')}, ${count(decisions, 'decision')}`
+}
+
+function describePlace(source: string, { file, line }: Place): string {
+  return path.join(source, file) + (line > 0 ? `:${line}` : '')
+}
+
+export function describeFaults(source: string, faults: Fault[]): string[] {
+  const sorted = [...faults].sort((a, b) => a.file.localeCompare(b.file) || a.line - b.line)
+  return [...new Set(sorted.map((fault) => `${describePlace(source, fault)}: ${fault.message}`))]
+}
+
+export function refuseFaults(source: string, faults: Fault[]): void {
+  const lines = describeFaults(source, faults)
+  if (lines.length > 0)
+    throw new CommandError([...lines, `${count(lines.length, 'fault')}.`].join('\n'))
+}
+
+export function compileWithoutDrafts(source: string): { book: Book; faults: Fault[] } {
+  return compileBook(readSourceFiles(source).filter((file) => !isDraft(file)))
+}
+
+export function wholeNumber(option: string, text: string): number {
+  if (!/^\d{1,9}$/.test(text))
+    throw new CommandError(`--${option} takes a whole number, not "${text}".`)
+  return Number(text)
+}

@@ -1,0 +1,30 @@
+export function sum(values: number[]): number {
+  return values.reduce((total, value) => total + value, 0)
+}
+
+export function groupBy<T, K>(values: Iterable<T>, keyOf: (value: T) => K): Map<K, T[]> {
+  const groups = new Map<K, T[]>()
+  for (const value of values) {
+    const key = keyOf(value)
+    const group = groups.get(key)
+    if (group) group.push(value)
+    else groups.set(key, [value])
+  }
+  return groups
+}
+
+export function spread(values: number[]): { least: number; median: number; most: number } {
+  const sorted = [...values].sort((a, b) => a - b)
+  return { least: sorted[0], median: sorted[sorted.length >> 1], most: sorted[sorted.length - 1] }
+}
+
+/** Adds to `reached` everything that `next` leads to from `starts`. */
+export function flood<T>(starts: T[], next: (from: T) => T[], reached = new Set<T>()): Set<T> {
+  const queue = [...starts]
+  for (const value of queue) {
+    if (reached.has(value)) continue
+    reached.add(value)
+    queue.push(...next(value))
+  }
+  return reached
+}
