@@ -1,0 +1,37 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { createStackNavigator } from '@react-navigation/stack'
+import type { ReactElement } from 'react'
+import { useReducedMotion } from '@hooks/useReducedMotion'
+import { useTheme } from '@hooks/useTheme'
+import { AboutScreen } from './about/AboutScreen'
+import { HomeScreen } from './home/HomeScreen'
+import { ReaderScreen } from './reader/ReaderScreen'
+import type { Routes } from './routes'
+import { SavesScreen } from './saves/SavesScreen'
+import { SettingsScreen } from './settings/SettingsScreen'
+import { SetupScreen } from './setup/SetupScreen'
+import { StatsScreen } from './stats/StatsScreen'
+
+const Stack = createStackNavigator<Routes>()
+
+export function Navigator(): ReactElement {
+  const { dark, ground } = useTheme()
+  const animation = useReducedMotion() ? 'none' : undefined
+  const colors = { ...DefaultTheme.colors, background: ground, card: ground }
+  return (
+    <NavigationContainer
+      theme={{ ...DefaultTheme, dark, colors }}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation, cardStyle: { flex: 1 } }}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Setup" component={SetupScreen} />
+        <Stack.Screen name="Reader" component={ReaderScreen} />
+        <Stack.Screen name="Stats" component={StatsScreen} />
+        <Stack.Screen name="Saves" component={SavesScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

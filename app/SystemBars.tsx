@@ -1,0 +1,20 @@
+import { NavigationBar } from 'expo-navigation-bar'
+import { StatusBar } from 'expo-status-bar'
+import { setBackgroundColorAsync } from 'expo-system-ui'
+import { useEffect, type ReactElement } from 'react'
+import { useTheme } from '@hooks/useTheme'
+
+export function SystemBars(): ReactElement {
+  const { dark, ground } = useTheme()
+  useEffect(() => {
+    void setBackgroundColorAsync(ground)
+  }, [ground])
+  // Both styles name the colour of the bar's symbols. The bars themselves are clear.
+  const symbols = dark ? 'light' : 'dark'
+  return (
+    <>
+      <StatusBar style={symbols} />
+      <NavigationBar style={symbols} />
+    </>
+  )
+}

@@ -1,0 +1,18 @@
+export const COMMON = {
+  title: 'Ground Rent',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  home: 'Home',
+  newGame: 'New Game',
+  endingsFound: (found: number, total: number): string => `${found} of ${total} endings found`,
+}
+
+export const CRASH = {
+  title: 'Something went wrong',
+  message: 'This page could not be shown. Your saves have not been touched.',
+}
+
+export function dotted(...parts: (string | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ')
+}

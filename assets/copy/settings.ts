@@ -1,0 +1,23 @@
+export const SETTINGS = {
+  title: 'Settings',
+  sampleTitle: 'Sample text',
+  sample: [
+    { text: 'Someone is rapping on the curb. ', italic: false },
+    { text: 'He is in no hurry.', italic: true },
+  ],
+  font: 'Font',
+  fonts: { serif: 'Serif', sans: 'Sans-serif', dyslexic: 'Dyslexia-friendly' },
+  theme: 'Theme',
+  themes: { light: 'Light', sepia: 'Sepia', dark: 'Dark' },
+  text: 'Text',
+  textSize: 'Text size',
+  points: (size: number): string => `${size} pt`,
+  lineSpacing: 'Line spacing',
+  decrease: (label: string): string => `Decrease ${label.toLowerCase()}`,
+  increase: (label: string): string => `Increase ${label.toLowerCase()}`,
+  choices: 'Choices',
+  showLocked: 'Show locked choices',
+  showLockedNote: 'See what you can’t do yet, and why.',
+  confirmChoice: 'Confirm before choosing',
+  confirmChoiceNote: 'When this is off, a tap on a choice turns the page.',
+}

@@ -1,0 +1,23 @@
+import type { ReactElement, Ref } from 'react'
+import { Platform, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native'
+import { COLUMN, GUTTER } from '@constants/layout'
+
+interface ScrollColumnProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>
+}
+
+export function ScrollColumn({ contentContainerStyle, ...props }: ScrollColumnProps): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      // A browser's keyboard scrolls only what it can focus.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
+      {...props}
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { ...COLUMN, flexGrow: 1, gap: 24, paddingVertical: GUTTER },
+})

@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from './AppText'
+
+interface SectionProps {
+  title: string
+  children: ReactNode
+}
+
+export function Section({ title, children }: SectionProps): ReactElement {
+  return (
+    <View style={styles.section}>
+      <AppText variant="eyebrow" color="quiet" level={2}>
+        {title}
+      </AppText>
+      {children}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 10 },
+})

@@ -1,0 +1,21 @@
+import { AccessibilityInfo, Platform, type Text, type View } from 'react-native'
+
+/** A phone's screen reader ignores a view that is not laid out yet, or is still sliding in. */
+const SETTLE_MS = 350
+
+let pending: ReturnType<typeof setTimeout> | undefined
+
+/** Moves the screen reader, or a browser's keyboard, to a view. Returns a way to call it off. */
+export function moveFocus(target: { current: View | Text | null }): () => void {
+  if (Platform.OS === 'web') {
+    const element = target.current as unknown as HTMLElement | null
+    element?.focus({ preventScroll: true })
+    return () => {}
+  }
+  clearTimeout(pending)
+  const timer = setTimeout(() => {
+    if (target.current) AccessibilityInfo.sendAccessibilityEvent(target.current, 'focus')
+  }, SETTLE_MS)
+  pending = timer
+  return () => clearTimeout(timer)
+}
