@@ -1,4 +1,5 @@
-import type { Choice, Condition, Scene, Story, StoryRepository } from '@modules/story'
+import type { Chapter, Choice, Condition, Scene, Story, StoryRepository } from '@modules/story'
+import type { Scope } from './compile/scope'
 
 export interface Place {
   file: string
@@ -44,6 +45,12 @@ export interface BookScene {
   choices: BookChoice[]
 }
 
+export interface BookChapter {
+  place: Place
+  chapter: Chapter
+  recap?: BookText
+}
+
 /** A condition, wherever it was written. */
 export interface Reading {
   place: Place
@@ -55,14 +62,18 @@ export interface Reading {
 export interface Book {
   story: Story
   repository: StoryRepository
+  chapters: BookChapter[]
   scenes: Map<string, BookScene>
   flagPlaces: Map<string, Place>
-  chapterPlaces: Map<string, Place>
-  readings: Reading[]
+  scope: Scope
 }
 
 export function passagesOf({ text, choices }: BookScene): Passage[] {
   return [...text.passages, ...choices.flatMap((choice) => choice.text?.passages ?? [])]
+}
+
+export function scenesWhere({ scenes }: Book, test: (scene: Scene) => boolean): BookScene[] {
+  return [...scenes.values()].filter(({ scene }) => test(scene))
 }
 
 export function targetsOf({ scene }: BookScene): string[] {

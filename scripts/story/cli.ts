@@ -5,6 +5,7 @@ import type { Size } from './measure'
 import { isDraft, readSourceFiles } from './source/files'
 
 export const SOURCE_OPTION = { source: { type: 'string', default: 'story' } } as const
+export const SEED_OPTION = { seed: { type: 'string', default: '1' } } as const
 
 /** Something for the writer to mend, shown without a stack trace. */
 export class CommandError extends Error {}
@@ -45,12 +46,24 @@ export function refuseFaults(source: string, faults: Fault[]): void {
     throw new CommandError([...lines, `${count(lines.length, 'fault')}.`].join('\n'))
 }
 
-export function compileWithoutDrafts(source: string): { book: Book; faults: Fault[] } {
-  return compileBook(readSourceFiles(source).filter((file) => !isDraft(file)))
+/** The book without its drafts. Refuses one that has faults. */
+export function loadBook(source: string): Book {
+  const { book, faults } = compileBook(readSourceFiles(source).filter((file) => !isDraft(file)))
+  refuseFaults(source, faults)
+  return book
 }
 
-export function wholeNumber(option: string, text: string): number {
-  if (!/^\d{1,9}$/.test(text))
-    throw new CommandError(`--${option} takes a whole number, not "${text}".`)
-  return Number(text)
+export function wholeNumber(option: string, text: string, least = 0, most = 2 ** 31 - 1): number {
+  const value = Number(text)
+  if (/^\d+$/.test(text) && value >= least && value <= most) return value
+  throw new CommandError(
+    `--${option} takes a whole number from ${least} to ${most}, not "${text}".`
+  )
+}
+
+export function oneOf<T extends string>(option: string, text: string, allowed: readonly T[]): T {
+  const plain = (name: string): string => name.trim().toLowerCase().replaceAll('’', "'")
+  const found = allowed.find((name) => plain(name) === plain(text))
+  if (found) return found
+  throw new CommandError(`--${option} cannot be "${text}". Use one of: ${allowed.join(', ')}.`)
 }

@@ -13,6 +13,18 @@ export function groupBy<T, K>(values: Iterable<T>, keyOf: (value: T) => K): Map<
   return groups
 }
 
+/** Counts one more of `key`, and returns its new count. */
+export function tally<K>(counts: Map<K, number>, key: K): number {
+  const count = (counts.get(key) ?? 0) + 1
+  counts.set(key, count)
+  return count
+}
+
+export function highest<T>(values: T[], scoreOf: (value: T) => number): T | undefined {
+  const scores = values.map(scoreOf)
+  return values[scores.indexOf(Math.max(...scores))]
+}
+
 export function spread(values: number[]): { least: number; median: number; most: number } {
   const sorted = [...values].sort((a, b) => a - b)
   return { least: sorted[0], median: sorted[sorted.length >> 1], most: sorted[sorted.length - 1] }

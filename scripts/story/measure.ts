@@ -17,22 +17,21 @@ export interface Size {
 
 const SAMPLES = 200
 
-function isDecision({ choices }: BookScene, stats: Map<string, StatDef>): boolean {
+export function isDecision({ scope }: Book, { choices }: BookScene): boolean {
   const options = [...groupBy(choices, ({ option }) => option).values()].map(
     (chain): Condition => ({ op: 'or', children: chain.map(({ own }) => allOf(own)) })
   )
   return options.some((one, index) =>
-    options.slice(index + 1).some((other) => canHold(allOf(one, other), stats))
+    options.slice(index + 1).some((other) => canHold(allOf(one, other), scope.stats))
   )
 }
 
-export function sizeOf({ repository }: Book, scenes: BookScene[]): Size {
-  const stats = new Map(repository.getNumberDefs().map((def) => [def.key, def]))
+export function sizeOf(book: Book, scenes: BookScene[]): Size {
   const texts = scenes.flatMap(({ text, choices }) => [text, ...choices.map((one) => one.text)])
   return {
     words: sum(texts.map((text) => text?.words ?? 0)),
     scenes: scenes.length,
-    decisions: scenes.filter((scene) => isDecision(scene, stats)).length,
+    decisions: scenes.filter((scene) => isDecision(book, scene)).length,
   }
 }
 

@@ -16,7 +16,7 @@ export function checkFlags(book: Book): Fault[] {
   const set = flagsSet(book)
   // The cast is declared once for the whole book, so it may name people whom only drafts introduce.
   const meetings = new Set(book.story.statDefs.map((def) => def.met))
-  return book.readings
+  return book.scope.readings
     .filter(({ condition }) => !meetings.has(condition))
     .flatMap((reading) =>
       flagsRead(reading)

@@ -22,11 +22,12 @@ export function scenesLeadingTo(links: LinksInto, ids: string[]): Set<string> {
   return flood(ids, (id) => links.get(id)?.map(({ from }) => from.scene.id) ?? [])
 }
 
-function checkFirstScenes({ story, scenes, chapterPlaces }: Book): Fault[] {
-  return story.chapters
-    .filter(({ id, firstSceneId: first }) => first && scenes.get(first)?.scene.chapterId !== id)
-    .map(({ id, firstSceneId: first }) => ({
-      ...chapterPlaces.get(id)!,
+function checkFirstScenes({ chapters, scenes }: Book): Fault[] {
+  return chapters
+    .map(({ place, chapter }) => ({ place, id: chapter.id, first: chapter.firstSceneId }))
+    .filter(({ id, first }) => first && scenes.get(first)?.scene.chapterId !== id)
+    .map(({ place, first }) => ({
+      ...place,
       message: `The first scene, "${first}", is not in this chapter. Write it, link in its draft, or start this file with "draft".`,
       looseEnd: !scenes.has(first),
     }))
@@ -82,7 +83,7 @@ function checkChose(book: Book, links: LinksInto, orphans: BookScene[]): Fault[]
     ...orphans.map(({ scene }) => scene.id),
     ...book.story.chapters.map((chapter) => chapter.firstSceneId),
   ])
-  return book.readings.flatMap(({ place, condition, sceneId }): Fault[] => {
+  return book.scope.readings.flatMap(({ place, condition, sceneId }): Fault[] => {
     const asked = atomsOf(condition).filter(({ op }) => op === 'chose')
     if (asked.length === 0) return []
     if (!sceneId) return [{ ...place, message: '"chose" works only in a scene. Use a flag.' }]

@@ -1,22 +1,24 @@
 import { posix } from 'node:path'
-import type { Chapter } from '@modules/story'
+import type { BookChapter } from '../book'
 import { readValue, type Declaration } from './declarations'
 import { readFields, report, type Scope } from './scope'
 import { compileLabel, compileLine } from './text'
 
-export function compileChapter(scope: Scope, declaration: Declaration): Chapter {
+export function compileChapter(scope: Scope, declaration: Declaration): BookChapter {
   const { key, place } = declaration
   const fields = readFields(scope, place.file, declaration.fields, ['number', 'first', 'recap'])
   if (!fields.number || !fields.first) {
     report(scope, place, `Give chapter "${key}" a "number:" and a "first:" scene.`)
   }
-  return {
+  const recap = fields.recap && compileLine(scope, fields.recap)
+  const chapter = {
     id: key,
     order: Number(readValue(scope, fields.number, /^(\d+)$/, 'a whole number')[0] ?? Infinity),
     title: compileLabel(scope, declaration),
     firstSceneId: fields.first?.text ?? '',
-    recap: fields.recap && compileLine(scope, fields.recap).paragraphs[0],
+    recap: recap?.paragraphs[0],
   }
+  return { place, chapter, recap }
 }
 
 /** Returns a look-up from a file to the chapter declared in the nearest folder above it. */

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto'
-import { createRepository, type Chapter, type Story } from '@modules/story'
-import type { Book, BookScene, Fault, Place } from '../book'
+import { createRepository, type Story } from '@modules/story'
+import type { Book, BookChapter, BookScene, Fault, Place } from '../book'
 import { checkFlags } from '../checks/flags'
 import { checkLinks } from '../checks/links'
 import { reportDuplicates } from '../checks/names'
@@ -28,11 +28,11 @@ function parse(scope: Scope, source: SourceFile): ParsedFile[] {
   return [parsed]
 }
 
-function assembleStory(scope: Scope, chapters: Chapter[], scenes: BookScene[]): Story {
+function assembleStory(scope: Scope, chapters: BookChapter[], scenes: BookScene[]): Story {
   const content = {
     id: 'ground-rent',
-    firstSceneId: chapters[0]?.firstSceneId ?? '',
-    chapters,
+    firstSceneId: chapters[0]?.chapter.firstSceneId ?? '',
+    chapters: chapters.map(({ chapter }) => chapter),
     statDefs: [...scope.stats.values()],
     items: [...scope.items.values()],
     endingTitles: [...new Set(scenes.flatMap(({ scene }) => scene.endingTitle ?? []))],
@@ -50,14 +50,12 @@ export function compileBook(sources: SourceFile[]): { book: Book; faults: Fault[
     parsed.map((entry): Declaration => ({ ...entry, place: { file, line: entry.line } }))
   )
   const declared = (kind: string): Declaration[] => declarations.filter((one) => one.kind === kind)
-  const placesOf = (kind: string): Map<string, Place> =>
-    new Map(declared(kind).map(({ key, place }) => [key, place]))
 
   declareAll(scope, declarations)
   const chapterOf = mapChapterFolders(scope, declared('chapter'))
   const chapters = declared('chapter')
     .map((declaration) => compileChapter(scope, declaration))
-    .sort((a, b) => a.order - b.order)
+    .sort((a, b) => a.chapter.order - b.chapter.order)
   if (chapters.length === 0) {
     report(scope, { file: '', line: 0 }, 'The book has no chapter. Add or link in a chapter.txt.')
   }
@@ -81,9 +79,9 @@ export function compileBook(sources: SourceFile[]): { book: Book; faults: Fault[
       getStatDefs: () => story.statDefs,
     }),
     scenes,
-    flagPlaces: placesOf('flag'),
-    chapterPlaces: placesOf('chapter'),
-    readings: scope.readings,
+    chapters,
+    flagPlaces: new Map(declared('flag').map(({ key, place }) => [key, place])),
+    scope,
   }
   return { book, faults: [...scope.faults, ...checkLinks(book), ...checkFlags(book)] }
 }

@@ -1,13 +1,14 @@
 import { beginJourney, enabledChoices, GENDERS, ORIENTATIONS } from '@modules/story'
 import type { Choice, Facts, Identity, Scene, StoryRepository } from '@modules/story'
 import { applyEffectInPlace } from '@modules/story/effects'
+import { tally } from '../collections'
 
 export const READERS: Identity[] = GENDERS.flatMap((gender) =>
   ORIENTATIONS.map((orientation) => ({ name: 'Rook', gender, orientation }))
 )
 
-/** A playthrough this long is going round in circles. */
-export const MOST_STEPS = 20_000
+/** A playthrough that comes to one scene this often is going round in circles. */
+const MOST_VISITS = 200
 
 export interface Step {
   scene: Scene
@@ -40,8 +41,9 @@ export function walk(
   const { stats, inventory } = start
   const facts: Facts = { name, gender, orientation, stats, inventory, history: [] }
   const steps: Step[] = []
+  const visits = new Map<Scene, number>()
   let last = story.getScene(start.sceneId)!
-  while (steps.length < MOST_STEPS) {
+  while (tally(visits, last) <= MOST_VISITS) {
     const open = enabledChoices(last, facts)
     const choice = picker(open, last, facts)
     if (!choice) break

@@ -1,0 +1,52 @@
+import { holds, type Effect } from '@modules/story'
+import { READERS } from '../play/walk'
+import type { Chart, Road, Stop } from './chart'
+import type { Lack } from './lacks'
+
+/** Something that the search has learned to want, and the choices that help or hinder it. */
+export interface Wish {
+  worth: number
+  pulls: { road: Road; share: number }[]
+}
+
+/** Keyed by the atom or preference that each came from. */
+export type Wishes = Map<object, Wish>
+
+/** How much of the lack the effect makes good, from -1 to 1. */
+function shareOf(effect: Effect, { atom, wanted, gap }: Lack, largestStep: number): number {
+  if (effect.op.endsWith('Item') !== (atom.op === 'has')) return 0
+  if (effect.op === 'add') return (Math.sign(gap) * effect.value) / (Math.abs(gap) + largestStep)
+  const result =
+    effect.op === 'set'
+      ? holds(atom, {
+          ...READERS[0],
+          stats: { [atom.key]: effect.value },
+          inventory: [],
+          history: [],
+        })
+      : effect.op === 'flagOn' || effect.op === 'addItem'
+  return result === wanted ? 1 : -1
+}
+
+/** Only what happens before `gate` can help to pass it. */
+export function pullsFor(chart: Chart, lack: Lack, gate: Stop): Wish['pulls'] {
+  const { atom, wanted } = lack
+  if (atom.op === 'chose') {
+    return gate.roadsIn
+      .filter(({ choice }) => (choice.id === atom.key) !== wanted)
+      .map((road) => ({ road, share: -1 }))
+  }
+  const movers = (chart.movers.get(atom.key) ?? []).filter(({ road }) => road.to.rank <= gate.rank)
+  const largestStep = movers.reduce(
+    (most, { effect }) => Math.max(most, effect.op === 'add' ? Math.abs(effect.value) : 0),
+    0
+  )
+  return movers.map(({ road, effect }) => ({ road, share: shareOf(effect, lack, largestStep) }))
+}
+
+export function markRewards({ stops }: Chart, wishes: Wishes): void {
+  for (const stop of stops.values()) for (const road of stop.roads) road.reward = 0
+  for (const { worth, pulls } of wishes.values()) {
+    for (const { road, share } of pulls) road.reward += worth * share
+  }
+}
