@@ -5,7 +5,6 @@ import { storageAtom } from './writes'
 
 /** Keeps a report if the reader has opted in. Never rejects: the app is already in trouble. */
 export const reportCrashAtom = atom(null, async (get, _set, error: unknown): Promise<void> => {
-  if (!get(settingsAtom).crashReports) return
   const { crashes, story } = get(servicesAtom)
   const details =
     error instanceof Error
@@ -13,6 +12,9 @@ export const reportCrashAtom = atom(null, async (get, _set, error: unknown): Pro
       : { message: String(error) }
   const report = { at: timestamp(get), storyVersion: story.version, ...details }
   await get(storageAtom)
-    .inTurn(() => crashes.add(report))
+    .inTurn(async () => {
+      // Checked in turn, so that a report cannot land after opting out has cleared them.
+      if (get(settingsAtom).crashReports) await crashes.add(report)
+    })
     .catch(() => undefined)
 })

@@ -20,18 +20,26 @@ export interface Playthrough extends Journey {
 }
 
 const key = v.pipe(v.string(), v.nonEmpty())
-const integer = v.pipe(v.number(), v.safeInteger())
+const index = v.pipe(v.number(), v.safeInteger(), v.minValue(0))
 const timestamp = v.pipe(
   v.string(),
   v.isoTimestamp(),
   v.check((text) => !Number.isNaN(Date.parse(text)))
 )
 
+// valibot's own record would accept an array, and silently drop a flag named `prototype`.
+const statsSchema = v.custom<Journey['stats']>(
+  (stats) =>
+    typeof stats === 'object' &&
+    stats !== null &&
+    !Array.isArray(stats) &&
+    Object.values(stats).every((value) => typeof value === 'boolean' || Number.isSafeInteger(value))
+)
+
 const progressSchema = v.object({
   sceneId: key,
   chapterId: key,
-  // Flags far outnumber the numbers, so they are tried first.
-  stats: v.record(v.string(), v.union([v.boolean(), integer])),
+  stats: statsSchema,
   inventory: v.array(v.string()),
   history: v.pipe(v.array(v.string()), v.maxLength(HISTORY_LIMIT)),
 })
@@ -52,7 +60,7 @@ export const playthroughSchema: v.GenericSchema<unknown, Playthrough> = v.pipe(
     chapterChoices: v.nullable(v.array(v.string())),
     createdAt: timestamp,
     savedAt: timestamp,
-    paragraph: v.fallback(v.optional(v.pipe(integer, v.minValue(0))), () => undefined),
+    paragraph: v.fallback(v.optional(index), () => undefined),
   }),
   v.check(({ status, endingTitle }) => (status === 'ended') === (endingTitle !== undefined))
 )
