@@ -110,3 +110,12 @@ describe.each(['newGame', 'load'])('%s', (kind) => {
     expect(await placeIn(app, 'auto')).toBe(ACTIONS[kind].leaves)
   })
 })
+
+it('takes no choice while a question is open, since the answer would not cover it', async () => {
+  const app = await atTheStairs()
+  void app.set(state.restartChapterAtom)
+  await app.idle()
+  await app.play('back')
+  expect(app.get(state.questionAtom)).toMatchObject({ unsaved: { sceneId: 'stairs' } })
+  expect(app.page().sceneId).toBe('stairs')
+})
