@@ -1,6 +1,7 @@
 import { plainText, type Scene, type Story } from '@modules/story'
 import * as state from '..'
-import { book, SCENES, TO_CELLAR, TO_DAWN } from '../../test/saves/book'
+import { compileBook } from '../../scripts/story/compile'
+import { book, ROOK, SCENES, TO_CELLAR, TO_DAWN } from '../../test/saves/book'
 import { launch, onDisk, reading } from '../../test/saves/launch'
 import { stat } from '../../test/stories/memoryStory'
 
@@ -76,4 +77,33 @@ it('counts only the endings that the story still has', async () => {
   const { disk } = await reading(...TO_DAWN)
   const app = await launch(disk, book(without('dawn'), { version: '2' }))
   expect(app.get(state.endingsFoundAtom)).toEqual({ found: 0, total: 1 })
+})
+
+it.each([
+  ['nothing', '', '', true],
+  ['one word', 'wakes', 'sleeps', false],
+  ['one effect', 'food +1', 'food +2', false],
+  ['one range', '0 to 9', '0 to 8', false],
+])('knows from its content when a rebuilt story differs by %s', async (_, from, to, isSame) => {
+  const source = `resource food: Food
+  range: 0 to 9
+
+chapter one: One
+  number: 1
+  first: camp
+
+## camp
+
+The camp wakes.
+
+- forage: Forage. -> camp
+  do: food +1
+`
+  const build = (text: string) => compileBook([{ path: 'one/chapter.txt', text }]).book.repository
+  const old = await launch(new Map(), build(source))
+  await old.answering([], state.beginAtom, ROOK)
+  await old.play('forage')
+  const app = await launch(old.disk, build(source.replace(from, to)))
+  await app.answering([], state.continueAtom)
+  expect([app.shown().stats, app.page().canLookBack]).toEqual([{ food: 1 }, isSame])
 })
