@@ -5,6 +5,8 @@ const ADVERBS =
   '(?: (?:\\w+ly|always|never|still|just|already|also|even|sometimes|often|almost|ever|sure))*'
 const NOT_VERBS =
   'always|sometimes|perhaps|as|this|his|its|yes|themselves|besides|afterwards|towards|\\w+stairs|\\w+doors|\\w*ss|\\w*us'
+const PLURAL_VERBS =
+  'are|have|know|want|say|go|think|need|look|get|seem|make|take|eat|live|sleep|see|keep|mean|owe|walk|talk'
 const HELPERS = 'did|do|does|would|could|should|will|wo|can|ca|might|must|may|shall'
 
 const SINGULAR_AFTER = new RegExp(
@@ -12,7 +14,7 @@ const SINGULAR_AFTER = new RegExp(
 )
 const SINGULAR_BEFORE =
   /(?:\b(?:Is|Was|[Hh]as|[Dd]oes)|\b(?:[Ii]s|[Ww]as|[Hh]as|[Dd]oes)n’t|(?:\b(?:[Ww]h(?:o|at|ere|en|y)|[Hh]ow)|,)(?: is| was|’s)) $/
-const PLURAL_AFTER = new RegExp(`^(?:’re|’ve|${ADVERBS} (?:are|have)(?:n’t)?)\\b`)
+const PLURAL_AFTER = new RegExp(`^(?:’re|’ve|${ADVERBS} (?:${PLURAL_VERBS})(?:n’t)?)(?![\\w’-])`)
 const PLURAL_BEFORE = /\b(?:Are|Have|Do|[Aa]ren’t|[Hh]aven’t) $/
 const VERB_BEFORE = new RegExp(`(?:\\b(?:${HELPERS})(?:n’t)?|’d|’ll|\\|[^{}]*\\}(?:n’t)?) $`, 'i')
 

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto'
 import { createRepository, type Story } from '@modules/story'
-import type { Book, BookChapter, BookScene, Fault, Place } from '../book'
+import type { Book, BookChapter, BookScene, Fault } from '../book'
 import { checkFlags } from '../checks/flags'
 import { checkLinks } from '../checks/links'
 import { reportDuplicates } from '../checks/names'

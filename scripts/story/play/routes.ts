@@ -2,7 +2,7 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import * as v from 'valibot'
 import type { Choice, Identity } from '@modules/story'
-import type { Book } from '../book'
+import type { Book, BookChoice } from '../book'
 import { CommandError } from '../cli'
 import { groupBy, highest, tally } from '../collections'
 import { walk, type Walk } from './walk'
@@ -43,6 +43,10 @@ export function routeOf({ steps }: Walk): string {
     .join(' ')
 }
 
+function optionOf(choices: BookChoice[], id?: string): string | undefined {
+  return choices.find(({ choice }) => choice.id === id)?.option
+}
+
 /**
  * Takes the recorded option wherever it is offered, and otherwise the first that it has taken least.
  * Any playthrough that arrives is proof, so a route outlives edits that leave its way open.
@@ -56,11 +60,9 @@ export function replay(book: Book, reader: Identity, route: string): Walk {
   return walk(book.repository, reader, (open, scene) => {
     if (open.length < 2) return open[0]
     const { choices } = book.scenes.get(scene.id)!
-    const optionOf = (id?: string): string | undefined =>
-      choices.find(({ choice }) => choice.id === id)?.option
-    const recorded = optionOf(decisions.get(scene.id)?.shift()?.[1])
+    const recorded = optionOf(choices, decisions.get(scene.id)?.shift()?.[1])
     const choice =
-      open.find(({ id }) => optionOf(id) === recorded) ??
+      open.find(({ id }) => optionOf(choices, id) === recorded) ??
       highest(open, (one) => -(taken.get(one) ?? 0))!
     tally(taken, choice)
     return choice

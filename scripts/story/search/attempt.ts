@@ -36,6 +36,10 @@ export interface Attempt {
   regrets: (Obstacle & { loss: number })[]
 }
 
+export function succeeded({ arrived, obstacle, unmet }: Omit<Attempt, 'walk'>): boolean {
+  return arrived && obstacle?.lacks.length === 0 && unmet.length === 0
+}
+
 /** Above the rounding error of two equal promises. */
 const LEAST_LOSS = 1e-3
 
@@ -62,24 +66,25 @@ export function attempt(search: Search, goal: Goal, { reader, kept, noise }: Tac
   }
 
   function noteLocks(stop: Stop, locked: Road[], bestOpen: number, facts: Facts): void {
-    const obstacleAt = ({ choice }: Road): Obstacle => ({
-      stop,
-      lacks: findLacks(choice.condition, facts, random),
-    })
     const better = locked.filter(
       (road) => promiseOf(road) > bestOpen + LEAST_LOSS && !taken.has(road)
     )
     if (better.length === 0) return
     const road = pick(random, better)
-    if (bestOpen > -Infinity)
-      result.regrets.push({ ...obstacleAt(road), loss: promiseOf(road) - bestOpen })
-    else if (!result.arrived) result.obstacle = obstacleAt(road)
+    const lacks = findLacks(road.choice.condition, facts, random)
+    if (bestOpen > -Infinity) result.regrets.push({ stop, lacks, loss: promiseOf(road) - bestOpen })
+    else if (!result.arrived) result.obstacle = { stop, lacks }
+  }
+
+  // What follows a rare state is often rare too, so an observer is shown the rest of the book.
+  function wander(open: Choice[]): Choice | undefined {
+    return observe && succeeded(result) ? pick(random, open) : undefined
   }
 
   function picker(open: Choice[], scene: Scene, facts: Facts): Choice | undefined {
     observe?.(scene, facts)
     const stop = chart.stops.get(scene.id)!
-    if (stop.prospect === -Infinity) return observe && pick(random, open)
+    if (stop.prospect === -Infinity) return wander(open)
     if (goal.stops.includes(stop)) arrive(stop, facts)
 
     const onward = stop.roads.filter(
@@ -95,7 +100,7 @@ export function attempt(search: Search, goal: Goal, { reader, kept, noise }: Tac
       onward.find((one) => kept.has(one.choice) && one.to.rank === stop.rank && !taken.has(one)) ??
       onward.find((one) => kept.has(one.choice) && !taken.has(one)) ??
       highest(onward, (one) => promiseOf(one) + noise * (random() - (taken.get(one) ?? 0) ** 2))
-    if (!road) return observe && pick(random, open)
+    if (!road) return wander(open)
     tally(taken, road)
     return road.choice
   }

@@ -5,10 +5,10 @@ import { not, printCondition } from '../logic'
 import { seededRandom } from '../play/random'
 import { HINTS_FILE, replay, routeOf, type ByEnding } from '../play/routes'
 import { READERS } from '../play/walk'
-import type { Attempt, Search } from './attempt'
+import { succeeded, type Attempt, type Search } from './attempt'
 import { chartBook } from './chart'
 import { endingStops, readPreference } from './goal'
-import { pursue, pursueHard, succeeded } from './pursue'
+import { pursue, pursueHard } from './pursue'
 
 export function describeObstacle({ obstacle, walk }: Attempt): string {
   if (!obstacle) return `The closest playthrough went round in circles at "${walk.last.id}".`

@@ -2,11 +2,11 @@ import { beginJourney, type Identity } from '@modules/story'
 import { highest, sum } from '../collections'
 import { pick } from '../play/random'
 import { READERS, type Walk } from '../play/walk'
-import { attempt, type Attempt, type Obstacle, type Search } from './attempt'
+import { attempt, succeeded, type Attempt, type Obstacle, type Search } from './attempt'
 import { markProspects, type Chart } from './chart'
 import type { Goal, Preference } from './goal'
 import { distanceOf, findLacks } from './lacks'
-import { markRewards, pullsFor, type Wish, type Wishes } from './wishes'
+import { markRewards, wishForLack, wishForRoads, type Wishes } from './wishes'
 
 /** A need counts this many times more whenever it is missed. */
 const INSISTENCE = 1.3
@@ -15,10 +15,6 @@ const DISCOUNT = 0.7
 const NOISES = [0.001, 0.01, 0.1, 0.5]
 /** How much of the closest playthrough an attempt keeps. */
 const KEPT_SHARES = [0, 0, 0.5, 0.8, 0.95]
-
-export function succeeded({ arrived, obstacle, unmet }: Attempt): boolean {
-  return arrived && obstacle?.lacks.length === 0 && unmet.length === 0
-}
 
 /** Arriving counts most, then getting further, then lacking less. */
 function isAsClose(one: Attempt, other: Attempt): boolean {
@@ -30,31 +26,20 @@ function isAsClose(one: Attempt, other: Attempt): boolean {
 }
 
 function insist(chart: Chart, wishes: Wishes, need: Obstacle & { preference?: Preference }): void {
-  function raise(key: object, pulls: () => Wish['pulls']): void {
-    const wish = wishes.get(key)
-    wishes.set(key, {
-      worth: Math.max(1, (wish?.worth ?? 0) * INSISTENCE),
-      pulls: wish?.pulls ?? pulls(),
-    })
-  }
   const { stop, lacks, preference } = need
-  for (const lack of lacks) {
-    // An exact value can be missed from either side.
-    if (lack.atom.op === 'eq') wishes.delete(lack.atom)
-    raise(lack.atom, () => pullsFor(chart, lack, stop))
-  }
+  const missed = lacks.map((lack) => wishForLack(chart, wishes, lack, stop))
   if (preference && 'roads' in preference) {
-    raise(preference, () => preference.roads.map((road) => ({ road, share: 1 })))
+    missed.push(wishForRoads(wishes, preference.text, preference.roads))
   }
+  for (const wish of missed) wish.worth = Math.max(1, wish.worth * INSISTENCE)
 }
 
 function learn(chart: Chart, wishes: Wishes, { obstacle, unmet, regrets }: Attempt): void {
   for (const need of obstacle ? [obstacle, ...unmet] : unmet) insist(chart, wishes, need)
   for (const { stop, lacks, loss } of regrets) {
     for (const lack of lacks) {
-      const wish = wishes.get(lack.atom) ?? { worth: 0, pulls: pullsFor(chart, lack, stop) }
+      const wish = wishForLack(chart, wishes, lack, stop)
       wish.worth = Math.max(wish.worth, (DISCOUNT * loss) / lacks.length)
-      wishes.set(lack.atom, wish)
     }
   }
 }

@@ -9,8 +9,7 @@ export interface Wish {
   pulls: { road: Road; share: number }[]
 }
 
-/** Keyed by the atom or preference that each came from. */
-export type Wishes = Map<object, Wish>
+export type Wishes = Map<string, Wish>
 
 /** How much of the lack the effect makes good, from -1 to 1. */
 function shareOf(effect: Effect, { atom, wanted, gap }: Lack, largestStep: number): number {
@@ -29,7 +28,7 @@ function shareOf(effect: Effect, { atom, wanted, gap }: Lack, largestStep: numbe
 }
 
 /** Only what happens before `gate` can help to pass it. */
-export function pullsFor(chart: Chart, lack: Lack, gate: Stop): Wish['pulls'] {
+function pullsFor(chart: Chart, lack: Lack, gate: Stop): Wish['pulls'] {
   const { atom, wanted } = lack
   if (atom.op === 'chose') {
     return gate.roadsIn
@@ -42,6 +41,18 @@ export function pullsFor(chart: Chart, lack: Lack, gate: Stop): Wish['pulls'] {
     0
   )
   return movers.map(({ road, effect }) => ({ road, share: shareOf(effect, lack, largestStep) }))
+}
+
+export function wishForLack(chart: Chart, wishes: Wishes, lack: Lack, gate: Stop): Wish {
+  const key = [gate.scene.id, lack.atom.op, lack.atom.key, lack.wanted, lack.gap > 0].join()
+  if (!wishes.has(key)) wishes.set(key, { worth: 0, pulls: pullsFor(chart, lack, gate) })
+  return wishes.get(key)!
+}
+
+export function wishForRoads(wishes: Wishes, key: string, roads: Road[]): Wish {
+  if (!wishes.has(key))
+    wishes.set(key, { worth: 0, pulls: roads.map((road) => ({ road, share: 1 })) })
+  return wishes.get(key)!
 }
 
 export function markRewards({ stops }: Chart, wishes: Wishes): void {

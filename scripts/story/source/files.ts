@@ -19,7 +19,7 @@ export function isDraft({ text }: SourceFile): boolean {
   return DRAFT_LINE.test(text)
 }
 
-const DRAFT_LINE = /^(\s*)draft[^\S\r\n]*(?=[\r\n]|$)/
+const DRAFT_LINE = /^(\s*)draft[^\S\r\n]*(?=[\r\n]|$)/i
 
 /** Evens out whatever differs between editors, and keeps every line's number. */
 export function tidyText({ text }: SourceFile): string {

@@ -14,7 +14,7 @@ export interface Piece extends Goal, Fault {
 
 /** Each round gives every piece still unshown up to this many playthroughs. */
 const ROUNDS = [4, 12, 30, 30, 100, 400]
-const TRIES_PER_ROUND = 8000
+const TRIES_PER_ROUND = 5000
 
 export function listPieces({ book, stops }: Chart): Piece[] {
   const passageAt = (at: Stop[], { place, shownWhen, excerpt }: Passage): Piece => ({

@@ -4,10 +4,10 @@ import { groupBy, sum } from '../collections'
 import { pick, seededRandom } from '../play/random'
 import { replay, type ByEnding } from '../play/routes'
 import { READERS, walk, type Walk } from '../play/walk'
-import type { Search } from '../search/attempt'
+import { succeeded, type Search } from '../search/attempt'
 import { chartBook } from '../search/chart'
 import { endingStops } from '../search/goal'
-import { pursue, succeeded } from '../search/pursue'
+import { pursue } from '../search/pursue'
 import { wordsShown } from '../words'
 import { huntUnshown, listPieces, watchPieces, type Piece } from './coverage'
 
@@ -96,7 +96,7 @@ export function surveyBook(book: Book, routes: ByEnding, plays: number, seed: nu
       .filter(({ last }) => last.endingTitle === title)
     recorded.forEach((played) => retrace(book, played, observe))
     const byChance = byEnding.get(title) ?? []
-    if (byChance.length >= 5) return byChance.slice(0, 31)
+    if (byChance.length >= 5) return byChance.slice(0, 15)
     const steered = Array.from({ length: 5 }, () =>
       pursue(search, { stops: endingStops(chart, title) }, 100)
     )
@@ -113,5 +113,5 @@ export function surveyBook(book: Book, routes: ByEnding, plays: number, seed: nu
   )
   stretchRanges(search, ranges)
   huntUnshown(search, pieces)
-  return { randomWalks, words: measure(randomWalks.slice(0, 200)), wordsByEnding, ranges, pieces }
+  return { randomWalks, words: measure(randomWalks.slice(0, 101)), wordsByEnding, ranges, pieces }
 }
