@@ -53,5 +53,5 @@ export function OptionGroup<Value extends string>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  option: { flexGrow: 1, maxWidth: '100%', borderRadius: RADIUS.button },
+  option: { flexGrow: 1, minWidth: 64, maxWidth: '100%', borderRadius: RADIUS.button },
 })

@@ -28,7 +28,7 @@ export function RenameDialog({ slot, current }: RenameDialogProps): ReactElement
   }
 
   return (
-    <Dialog title={RENAME.title} onClose={dialog.close}>
+    <Dialog title={RENAME.title} takesFocus={false} onClose={dialog.close}>
       <TextField
         label={RENAME.label}
         hint={RENAME.hint}
@@ -37,6 +37,7 @@ export function RenameDialog({ slot, current }: RenameDialogProps): ReactElement
         onChangeText={setLabel}
         onChange={() => setError(undefined)}
         onSubmitEditing={submit}
+        autoFocus
         selectTextOnFocus
       />
       <Button main label={SAVES.rename} onPress={submit} />

@@ -22,6 +22,6 @@ export function Sample(): ReactElement {
 
 const styles = StyleSheet.create({
   // A fixed height keeps the controls still under the finger as the text grows.
-  band: { height: 160, maxHeight: '30%', borderBottomWidth: 1 },
+  band: { height: 140, maxHeight: '30%', borderBottomWidth: 1 },
   column: { justifyContent: 'center', paddingVertical: 8 },
 })

@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { COMMON } from '@assets/copy/common'
 import { STATS } from '@assets/copy/stats'
 import { AppText } from '@components/AppText'
@@ -14,6 +14,8 @@ import { playthroughAtom, storyAtom } from '@state/index'
 import type { ScreenProps } from '../routes'
 import { ItemList } from './ItemList'
 import { StatRow } from './StatRow'
+
+const SHORT_NAME = 14
 
 export function StatsScreen({ navigation }: ScreenProps<'Stats'>): ReactElement | null {
   const story = useAtomValue(storyAtom)
@@ -42,7 +44,12 @@ export function StatsScreen({ navigation }: ScreenProps<'Stats'>): ReactElement 
     >
       <ScrollColumn>
         <View>
-          <AppText variant="display" color="red" level={2}>
+          <AppText
+            variant={playthrough.name.length > SHORT_NAME ? 'longDisplay' : 'display'}
+            color="red"
+            level={2}
+            style={styles.name}
+          >
             {playthrough.name}
           </AppText>
           <AppText variant="caption" color="quiet">
@@ -68,3 +75,8 @@ export function StatsScreen({ navigation }: ScreenProps<'Stats'>): ReactElement 
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  // A phone clips a capital's flourish at the edge of its text.
+  name: { paddingLeft: 4 },
+})

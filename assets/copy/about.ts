@@ -15,7 +15,7 @@ export const ABOUT = {
   crashReportsNote: 'The latest reports stay on this device. Nothing is sent.',
   credits: 'Credits',
   creditLines: [
-    'The story is model-written: an AI language model wrote it.',
+    'The story is model-written: its text was composed by an AI language model.',
     'Pinyon Script © 2024 The Pinyon Project Authors, under the SIL Open Font License 1.1 (openfontlicense.org).',
     'OpenDyslexic © 2012–2016 Abelardo Gonzalez, under Creative Commons Attribution 3.0 (creativecommons.org/licenses/by/3.0). It is based on Bitstream Vera © 2003 Bitstream, Inc., under the Bitstream Vera license.',
   ],

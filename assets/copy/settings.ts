@@ -2,8 +2,8 @@ export const SETTINGS = {
   title: 'Settings',
   sampleTitle: 'Sample text',
   sample: [
-    { text: 'Someone is rapping on the curb. ', italic: false },
-    { text: 'He is in no hurry.', italic: true },
+    { text: 'Three raps on the curb.\n', italic: false },
+    { text: 'Closer, now.', italic: true },
   ],
   font: 'Font',
   fonts: { serif: 'Serif', sans: 'Sans-serif', dyslexic: 'Dyslexia-friendly' },
@@ -19,5 +19,5 @@ export const SETTINGS = {
   showLocked: 'Show locked choices',
   showLockedNote: 'See what you can’t do yet, and why.',
   confirmChoice: 'Confirm before choosing',
-  confirmChoiceNote: 'When this is off, a tap on a choice turns the page.',
+  confirmChoiceNote: 'When off, a tap turns the page.',
 }

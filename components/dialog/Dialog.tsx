@@ -12,13 +12,22 @@ interface DialogProps {
   message?: string
   /** A menu asks nothing, so a tap outside it closes it. */
   menu?: boolean
+  /** False where a field takes focus instead. */
+  takesFocus?: boolean
   onClose: () => void
   children?: ReactNode
 }
 
-export function Dialog({ title, message, menu, onClose, children }: DialogProps): ReactElement {
+export function Dialog({
+  title,
+  message,
+  menu,
+  takesFocus = true,
+  onClose,
+  children,
+}: DialogProps): ReactElement {
   const heading = useRef<Text>(null)
-  useEffect(() => moveFocus(heading), [title])
+  useEffect(() => (takesFocus ? moveFocus(heading) : undefined), [title, takesFocus])
   return (
     <>
       {menu && (

@@ -22,7 +22,7 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      :is(button, [role='radio'], [role='switch']):focus-visible {
         outline-offset: 2px;
       }
       /* Text takes focus only to tell a screen reader where to start. */

@@ -66,7 +66,7 @@ test('the sample in Settings changes at once, and each range has an end', async 
   await tap('Settings', 'Decrease text size', 'Decrease text size')
   await tap(...Array(5).fill('Increase line spacing'))
   await pick('Sepia')
-  expect(screen.getByText(/^Someone is rapping/)).toHaveStyle({
+  expect(screen.getByText(/^Three raps/)).toHaveStyle({
     fontSize: 14,
     lineHeight: 28,
     color: '#33281c',

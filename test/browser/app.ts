@@ -1,0 +1,75 @@
+import { test as base, expect, type Page } from '@playwright/test'
+import { storageKey } from '../../dev/browserFiles'
+import { diskOf, READER, textOf, type Device, type Stop } from './book'
+
+function drive(page: Page) {
+  let skipped = 0
+  const app = {
+    page,
+    paragraphs: page.getByTestId('paragraph').filter({ visible: true }),
+    button: (name: string | RegExp) => page.getByRole('button', { name, exact: true }),
+    file: (name: string) => page.evaluate((key) => localStorage.getItem(key), storageKey(name)),
+
+    /** Launches the app on a device that holds just these files. */
+    async open(device: Device = {}) {
+      const entries = [...(await diskOf(device))].map(([name, text]) => [storageKey(name), text])
+      if (page.url() === 'about:blank') await page.goto('/')
+      await page.evaluate((files) => {
+        localStorage.clear()
+        for (const [key, text] of files) localStorage[key] = text
+      }, entries)
+      await page.reload()
+      await expect(app.button('New Game')).toBeVisible()
+    },
+
+    /** Moves the clock on, so that the next tap is not taken for half of a double tap. */
+    pause: () => page.clock.setSystemTime(Date.now() + (skipped += 5000)),
+
+    /** Presses buttons in turn. Of two with one name, the later is in a dialog and so in front. */
+    async tap(...names: (string | RegExp)[]) {
+      for (const name of names) {
+        const button = app.button(name).last()
+        await button.waitFor()
+        await app.pause()
+        await button.click()
+      }
+    },
+
+    async begin() {
+      await app.tap('New Game')
+      await page.getByRole('textbox', { name: 'Name' }).fill(READER.name)
+      await app.tap('Begin')
+    },
+
+    async resume(device: Device) {
+      await app.open(device)
+      await app.tap(/^Continue/)
+    },
+
+    expectPage: (stop: Stop) => expect(app.paragraphs).toHaveText(textOf(stop)),
+
+    /** Checks each page's text and takes the route's choice, stopping on the last page. */
+    async play(route: Stop[]) {
+      for (const stop of route.slice(0, -1)) {
+        await app.expectPage(stop)
+        await app.pause()
+        await page.getByRole('radio').nth(stop.taken).click()
+        await app.button('Next').click()
+      }
+      await app.expectPage(route.at(-1)!)
+    },
+  }
+  return app
+}
+
+export type App = ReturnType<typeof drive>
+
+export const test = base.extend<{ app: App }>({
+  async app({ page }, provide) {
+    const errors: Error[] = []
+    page.on('pageerror', (error) => errors.push(error))
+    await page.clock.install()
+    await provide(drive(page))
+    expect(errors).toEqual([])
+  },
+})
