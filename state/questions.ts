@@ -41,8 +41,8 @@ export const askAtom = atom(null, (get, set, question: Question): Promise<Answer
 export const answerAtom = atom(null, (get, set, question: Question, answer: Answer): void => {
   const asked = get(askedAtom)
   if (asked?.question !== question) return
-  // This question opens where the slot was just tapped, so a double tap could confirm it unread.
-  if (question.kind === 'overwrite' && answer === 'confirm' && isSettling(get, asked.at)) return
+  // A question opens under the finger that raised it, so a double tap could confirm it unread.
+  if (answer === 'confirm' && isSettling(get, asked.at)) return
   set(askedAtom, null)
   asked.resolve(answer)
 })

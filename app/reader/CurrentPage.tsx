@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useSetAtom } from 'jotai'
 import { useLayoutEffect, useRef, type ReactElement } from 'react'
 import { markParagraphAtom, pageShownAtom, type ReaderPage } from '@state/index'
@@ -16,7 +17,9 @@ export function CurrentPage({ page }: CurrentPageProps): ReactElement {
   const pageShown = useSetAtom(pageShownAtom)
   const markParagraph = useSetAtom(markParagraphAtom)
   const resting = useRef<ReturnType<typeof setTimeout>>(undefined)
-  useLayoutEffect(() => pageShown(), [pageShown])
+  // Also on coming back to the page, so that a double tap on Back or Read On chooses nothing.
+  const inFront = useIsFocused()
+  useLayoutEffect(() => pageShown(), [pageShown, inFront])
 
   function markAtRest(paragraph: number): void {
     clearTimeout(resting.current)

@@ -1,6 +1,8 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react'
+import { useSetAtom } from 'jotai'
+import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react'
 import { Modal, StyleSheet } from 'react-native'
 import { useTheme } from '@hooks/useTheme'
+import { pageShownAtom } from '@state/index'
 import { ClearArea } from '../ClearArea'
 import { ScrollColumn } from '../ScrollColumn'
 import { borrowFocus } from './opener'
@@ -16,7 +18,10 @@ interface DialogModalProps {
 /** Dialogs take turns inside this one Modal: iOS cannot present one while it dismisses another. */
 export function DialogModal({ onClose, children }: DialogModalProps): ReactElement {
   const theme = useTheme()
+  const pageShown = useSetAtom(pageShownAtom)
   useEffect(() => borrowFocus(), [])
+  // A double tap that closes the dialog must not land on a choice beneath it.
+  useLayoutEffect(() => () => pageShown(), [pageShown])
   return (
     <Modal
       transparent
