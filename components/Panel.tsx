@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
-import { GAP, GUTTER, RADIUS } from '@constants/layout'
+import { GAP, RADIUS } from '@constants/layout'
 import { useTheme } from '@hooks/useTheme'
 
 export function Panel({ style, ...props }: ViewProps): ReactElement {
@@ -15,7 +15,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADIUS.panel,
     gap: GAP,
-    paddingHorizontal: GUTTER,
+    paddingHorizontal: 16,
     paddingVertical: 24,
   },
 })

@@ -11,9 +11,10 @@ import { TARGET } from '@constants/layout'
 import { rememberOpener } from './dialog/opener'
 import { checkableKeys } from './checkableKeys'
 
-export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress' | 'onLongPress'> {
   style?: StyleProp<ViewStyle>
   onPress?: () => void
+  onLongPress?: () => void
 }
 
 /** The base of every control: big enough for a thumb, and dimmed while pressed. */
@@ -21,19 +22,24 @@ export function Tappable({
   role = 'button',
   style,
   onPress,
+  onLongPress,
   ...props
 }: TappableProps): ReactElement {
   const view = useRef<View>(null)
+
+  function run(handler?: () => void): void {
+    rememberOpener(view)
+    handler?.()
+  }
+
   return (
     <Pressable
       ref={view}
       role={role}
       {...((role === 'radio' || role === 'switch') && checkableKeys)}
       {...props}
-      onPress={() => {
-        rememberOpener(view)
-        onPress?.()
-      }}
+      onPress={() => run(onPress)}
+      onLongPress={onLongPress && (() => run(onLongPress))}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   )

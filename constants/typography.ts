@@ -16,7 +16,7 @@ export const HEADER_MAX_SCALE = 1.4
 const SCALE = {
   title: { face: 'script', size: 80, leading: 1.25, maxScale: 1 },
   display: { face: 'script', size: 46, leading: 1.3, maxScale: 1.1 },
-  longDisplay: { face: 'script', size: 32, leading: 1.4, maxScale: 1.1 },
+  longDisplay: { face: 'script', size: 30, leading: 1.4, maxScale: 1.1 },
   heading: { face: 'serif', size: 21, leading: 1.35 },
   headerTitle: { face: 'serif', size: 17, leading: 1.3, maxScale: HEADER_MAX_SCALE },
   headerLink: { face: 'sans', size: 16, leading: 1.3, weight: '500', maxScale: HEADER_MAX_SCALE },

@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai'
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { ABOUT } from '@assets/copy/about'
 import { COMMON } from '@assets/copy/common'
 import { HOME } from '@assets/copy/home'
@@ -16,21 +16,25 @@ import { canContinueAtom } from '@state/index'
 import { openReader, type ScreenProps } from '../routes'
 import { ContinueButton } from './ContinueButton'
 
+/** In a shorter window the title takes one line, so that the buttons fit. */
+const FULL_HEIGHT = 740
+
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const title = useArrivalFocus()
   const canContinue = useAtomValue(canContinueAtom)
+  const short = useWindowDimensions().height < FULL_HEIGHT
   return (
     <Screen>
-      <ScrollColumn contentContainerStyle={styles.column}>
+      <ScrollColumn contentContainerStyle={[styles.column, short && styles.close]}>
         <View style={styles.masthead}>
-          <AppText ref={title} variant="title" color="red" level={1} centered>
-            {HOME.title}
+          <AppText ref={title} variant={short ? 'display' : 'title'} color="red" level={1} centered>
+            {short ? COMMON.title : HOME.title}
           </AppText>
           <AppText variant="body" color="quiet" italic centered>
             {HOME.tagline}
           </AppText>
         </View>
-        <View style={styles.buttons}>
+        <View style={[styles.buttons, short && styles.close]}>
           <ContinueButton onOpened={() => openReader(navigation)} />
           <Button
             main={!canContinue}
@@ -49,6 +53,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
 
 const styles = StyleSheet.create({
   column: { justifyContent: 'center', gap: 28 },
+  close: { gap: 10 },
   masthead: { gap: 12, marginBottom: 12 },
   buttons: { alignSelf: 'center', width: '100%', maxWidth: 290, gap: 14 },
 })

@@ -10,7 +10,7 @@ export const COMMON = {
 
 export const CRASH = {
   title: 'Something went wrong',
-  message: 'Your saves have been kept. Go Home to carry on.',
+  message: 'Your saves have been kept.\nGo Home to carry on.',
 }
 
 export function dotted(...parts: (string | undefined)[]): string {

@@ -47,6 +47,9 @@ test('the screen reader starts each page at its top, and a dialog gives it back'
   expect(focused()).toMatchObject({ role: 'heading', children: 'Autosave' })
   await tap('Close')
   expect(focused().accessibilityLabel).toBe('Options for Autosave')
+  await press(screen.getByText('Autosave'), 'longPress')
+  await tap('Close')
+  expect(focused()).toMatchObject({ role: 'button', accessibilityLabel: undefined })
 })
 
 test('notices are spoken', async () => {

@@ -13,12 +13,13 @@ function drive(page: Page) {
     /** Launches the app on a device that holds just these files. */
     async open(device: Device = {}) {
       const entries = [...(await diskOf(device))].map(([name, text]) => [storageKey(name), text])
-      if (page.url() === 'about:blank') await page.goto('/')
+      // The same storage with no app running, which could write over the new files.
+      await page.goto('/metadata.json')
       await page.evaluate((files) => {
         localStorage.clear()
         for (const [key, text] of files) localStorage[key] = text
       }, entries)
-      await page.reload()
+      await page.goto('/')
       await expect(app.button('New Game')).toBeVisible()
     },
 

@@ -1,4 +1,3 @@
-import { expect } from '@playwright/test'
 import type { Settings } from '@modules/saves'
 import type { App } from './app'
 import { best, lockedCount, routeTo, type Stop } from './book'
@@ -22,8 +21,7 @@ export async function tour(
 
   async function see(view: string, proof: string | RegExp) {
     const shown = page.getByText(proof).filter({ visible: true }).last()
-    await expect(shown).toBeVisible()
-    await shown.scrollIntoViewIfNeeded()
+    await shown.evaluate((text) => text.scrollIntoView({ block: 'nearest' }))
     await check(view)
   }
 
