@@ -1,10 +1,15 @@
-// Reads what `npm run build:phones` wrote.
 import assert from 'node:assert/strict'
 import { execSync } from 'node:child_process'
 import { existsSync, readFileSync } from 'node:fs'
-import { test } from 'node:test'
+import { before, test } from 'node:test'
 
 const readJson = (file) => JSON.parse(readFileSync(file, 'utf8'))
+
+before(() => {
+  // Hermes ships no compiler for Linux on Arm.
+  const flags = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : ''
+  execSync(`npm run build:phones -- ${flags}`, { encoding: 'utf8' })
+})
 
 for (const platform of ['ios', 'android']) {
   test(`the ${platform} bundle holds the story and the real services, and nothing from dev/ or test/`, () => {
