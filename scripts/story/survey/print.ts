@@ -2,23 +2,12 @@ import { scenesWhere, type Book } from '../book'
 import { count, describeFaults, describeSize } from '../cli'
 import { groupBy, spread } from '../collections'
 import { sizeOf } from '../measure'
+import { table } from '../table'
 import { unshown } from './coverage'
 import type { StatRange, Survey } from '.'
 import { emptyDecisions, unreadFlags } from './waste'
 
-type Cell = string | number
-
 const percent = (part: number, whole: number): string => `${((100 * part) / whole).toFixed(1)}%`
-
-function table(rows: Cell[][]): string[] {
-  const cells = rows.map((row) => row.map((cell) => cell.toLocaleString('en-US')))
-  const widths = cells[0].map((_, at) => Math.max(...cells.map((row) => row[at]?.length ?? 0)))
-  return cells.map((row) =>
-    row
-      .map((cell, at) => (at === 0 ? cell.padEnd(widths[at]) : cell.padStart(widths[at])))
-      .join('  ')
-  )
-}
 
 function chapterTable(book: Book, { randomWalks }: Survey): string[] {
   const rows = book.story.chapters.map(({ id, order, title }) => {
