@@ -5,7 +5,7 @@ test('retake the README’s screenshots', async ({ app, page }) => {
   const shoot = (name: string) => page.screenshot({ path: `docs/screenshots/${name}.png` })
   const route = routeTo()
   // Early pages only, so that the README spoils nothing.
-  const early = route.filter((stop) => stop.page.chapter.order <= 2)
+  const early = route.filter((stop) => stop.page.chapter.order === 1)
   const decision = best(
     early,
     (stop) => Math.min(1, lockedCount(stop)) - Math.abs(stop.page.choices.length - 3)
