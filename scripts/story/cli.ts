@@ -46,10 +46,10 @@ export function refuseFaults(source: string, faults: Fault[]): void {
     throw new CommandError([...lines, `${count(lines.length, 'fault')}.`].join('\n'))
 }
 
-/** The book without its drafts. Refuses one that has faults. */
-export function loadBook(source: string): Book {
+/** The book without its drafts. Refuses one that has faults, with any that `checkMore` finds. */
+export function loadBook(source: string, checkMore?: (book: Book) => Fault[]): Book {
   const { book, faults } = compileBook(readSourceFiles(source).filter((file) => !isDraft(file)))
-  refuseFaults(source, faults)
+  refuseFaults(source, [...faults, ...(checkMore?.(book) ?? [])])
   return book
 }
 

@@ -87,6 +87,50 @@ it('builds once routes are recorded, without the drafts, into parts that load on
   }
 })
 
+describe('a build with other faults', () => {
+  const SCENES = `## start
+{nmae}
+- pay: Pay. -> paid
+  if: cash>=5
+- go: Go. -> gone
+- lost: Wander. -> nowhere
+## paid
+Paid.
+ending: Paid
+## gone
+Gone.
+ending: Gone`
+
+  function faultsOf(scenes: string, routes = '{"Paid": ["start/pay"], "Gone": ["start/go"]}') {
+    const faulty = mkdtempSync(path.join(folder, 'faulty-'))
+    const files = { 'chapter.txt': DECLARATIONS, 'a.txt': scenes, 'routes.json': routes }
+    for (const [name, text] of Object.entries(files)) writeFileSync(path.join(faulty, name), text)
+    return run('build', '--source', faulty, '--out', faulty).stderr.split('\n').slice(0, -2)
+  }
+
+  it('names the endings that are unproven too, and no others', () => {
+    expect(faultsOf(SCENES)).toEqual([
+      expect.stringContaining('a.txt:2: Unknown token'),
+      expect.stringContaining('a.txt:6: There is no scene "nowhere"'),
+      expect.stringMatching(/a\.txt:7: .* ending "Paid" for any reader.* stops at "gone"/),
+    ])
+  })
+
+  it('names a damaged routes file too', () => {
+    expect(faultsOf(SCENES, '{')).toEqual([
+      expect.stringContaining('a.txt:2: '),
+      expect.stringContaining('a.txt:6: '),
+      expect.stringMatching(/routes\.json: .* Mend or delete it/),
+    ])
+  })
+
+  it('leaves the endings out where there is no first scene to play', () => {
+    const faults = faultsOf(SCENES.replace('## start', '## begin')).join('\n')
+    expect(faults).toContain('The first scene, "start"')
+    expect(faults).not.toContain('No recorded playthrough')
+  })
+})
+
 it('checks one draft alone, with its loose ends as notes', () => {
   const { status, stdout, stderr } = run('check', path.join(source, 'two/route.txt'))
   expect([status, stderr]).toEqual([0, ''])

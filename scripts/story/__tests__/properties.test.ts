@@ -4,6 +4,7 @@ import { parseCondition } from '@modules/story/parseCondition'
 import { anyCondition, anyReader, anyStory, STAT_DEFS } from '../../../test/stories/arbitraries'
 import { compileSource } from '../../../test/stories/sourceStory'
 import { canHold } from '../checks/canHold'
+import { checkEndings } from '../checks/endings'
 import { printCondition } from '../logic'
 import { sampleWays } from '../measure'
 import { walk } from '../play/walk'
@@ -69,7 +70,7 @@ it('walks a story exactly as the app plays it', () => {
   )
 })
 
-it('places every fault of a half-written file, and can still measure it', () => {
+it('places every fault of a half-written file, and can still measure and play it', () => {
   const scraps = fc.constantFrom(
     ...'\n## start\n;\n## b\n;\n##\n;\n- a: ;\n- else b;- ; -> b\n; -> start\n;\n  if: ;\n  do: ;\n  locked: ;\nending: '.split(
       ';'
@@ -86,6 +87,8 @@ it('places every fault of a half-written file, and can still measure it', () => 
       const { book, faults } = compileSource(pieces.join(''))
       for (const { line } of faults) expect(line).toBeGreaterThan(0)
       expect(() => sampleWays(book, [...book.scenes.values()])).not.toThrow()
+      const routes = new Map(book.story.endingTitles.map((title) => [title, ['start/a']]))
+      expect(() => checkEndings(book, routes)).not.toThrow()
     }),
     SEEDED
   )

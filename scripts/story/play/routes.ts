@@ -2,8 +2,8 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import * as v from 'valibot'
 import type { Choice, Identity } from '@modules/story'
-import type { Book, BookChoice } from '../book'
-import { CommandError } from '../cli'
+import type { Book, BookChoice, Fault } from '../book'
+import { CommandError, describeFaults } from '../cli'
 import { groupBy, highest, tally } from '../collections'
 import { walk, type Walk } from './walk'
 
@@ -21,14 +21,19 @@ const ByEndingJson = v.pipe(
   v.record(v.string(), v.array(v.string()))
 )
 
-export function readByEnding(source: string, name: string): ByEnding {
+export function readByEndingOrFault(source: string, name: string): ByEnding | Fault {
   const file = path.join(source, name)
   if (!existsSync(file)) return new Map()
   const result = v.safeParse(ByEndingJson, readFileSync(file, 'utf8'))
   if (result.success) return new Map(Object.entries(result.output))
-  throw new CommandError(
-    `${file}: ${result.issues[0].message}. It should read { "Ending title": ["…"] }. Mend or delete it.`
-  )
+  const advice = 'It should read { "Ending title": ["…"] }. Mend or delete it.'
+  return { file: name, line: 0, message: `${result.issues[0].message}. ${advice}` }
+}
+
+export function readByEnding(source: string, name: string): ByEnding {
+  const read = readByEndingOrFault(source, name)
+  if (read instanceof Map) return read
+  throw new CommandError(describeFaults(source, [read])[0])
 }
 
 export function writeRoutes(source: string, routes: ByEnding): void {
