@@ -31,11 +31,10 @@ export function bundleFiles(book: Book): Map<string, string> {
     "exports.outline = require('./outline.json')",
     "exports.loadStory = () => require('./story.json')",
     `exports.firstIds = ${JSON.stringify(parts.map((part) => part.firstId))}`,
-    'exports.loadPart = (index) => {',
-    '  switch (index) {',
-    ...parts.map((_, at) => `    case ${at}: return require('./${partName(at)}')`),
-    '  }',
-    '}\n',
+    'const parts = [',
+    ...parts.map((_, at) => `  () => require('./${partName(at)}'),`),
+    ']',
+    'exports.loadPart = (index) => parts[index]()\n',
   ]
   return new Map([
     ...parts.map((part, at) => [partName(at), `[${part.scenes.join(',')}]`] as const),

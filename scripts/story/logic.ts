@@ -10,7 +10,11 @@ export function not(condition: Condition): Condition {
 
 /** With nothing to join, the result always holds. */
 export function allOf(...conditions: (Condition | undefined)[]): Condition {
-  const children = conditions.flatMap((part) => (part?.op === 'and' ? part.children : (part ?? [])))
+  const children: Condition[] = []
+  for (const part of conditions) {
+    if (part?.op === 'and') children.push(...part.children)
+    else if (part) children.push(part)
+  }
   return children.length === 1 ? children[0] : { op: 'and', children }
 }
 

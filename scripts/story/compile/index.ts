@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto'
-import { createRepository, type Story } from '@modules/story'
+import { createRepository, type Scene, type Story } from '@modules/story'
 import type { Book, BookChapter, BookScene, Fault } from '../book'
 import { checkFlags } from '../checks/flags'
 import { checkLinks } from '../checks/links'
@@ -72,10 +72,13 @@ export function compileBook(sources: SourceFile[]): { book: Book; faults: Fault[
 
   const story = assembleStory(scope, chapters, compiled)
   const scenes = new Map(compiled.map((entry) => [entry.scene.id, entry]))
+  // Playthroughs look up millions of ids. An object interns its keys, where a Map compares their text.
+  const byId: Record<string, Scene | undefined> = Object.create(null)
+  for (const { scene } of compiled) byId[scene.id] = scene
   const book: Book = {
     story,
     repository: createRepository(story, {
-      getScene: (id) => scenes.get(id)?.scene,
+      getScene: (id) => byId[id],
       getStatDefs: () => story.statDefs,
     }),
     scenes,

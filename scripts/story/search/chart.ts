@@ -27,6 +27,8 @@ export interface Chart {
   stretches: Stop[][]
   /** The effects on each stat, flag and item. */
   movers: Map<string, { road: Road; effect: Effect }[]>
+  /** The roads whose reward may not be 0. */
+  rewarded: Road[]
 }
 
 /** Kosaraju's strongly connected components. */
@@ -67,6 +69,7 @@ export function chartBook(book: Book): Chart {
     stops,
     stretches: findStretches(stops.get(book.story.firstSceneId)!),
     movers: groupBy(effects, ({ effect }) => effect.key),
+    rewarded: [],
   }
 }
 

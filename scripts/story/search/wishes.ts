@@ -55,9 +55,12 @@ export function wishForRoads(wishes: Wishes, key: string, roads: Road[]): Wish {
   return wishes.get(key)!
 }
 
-export function markRewards({ stops }: Chart, wishes: Wishes): void {
-  for (const stop of stops.values()) for (const road of stop.roads) road.reward = 0
+export function markRewards({ rewarded }: Chart, wishes: Wishes): void {
+  for (const road of rewarded.splice(0)) road.reward = 0
   for (const { worth, pulls } of wishes.values()) {
-    for (const { road, share } of pulls) road.reward += worth * share
+    for (const { road, share } of pulls) {
+      road.reward += worth * share
+      rewarded.push(road)
+    }
   }
 }

@@ -51,7 +51,11 @@ export function watchPieces(pieces: Piece[]): (scene: Scene, facts: Facts) => vo
   return (scene, facts) => {
     const here = waiting.get(scene)
     if (!here) return
-    for (const { piece } of here) piece.shown ||= holds(piece.condition, facts)
+    let anyShown = false
+    for (const { piece } of here) {
+      if (piece.shown || holds(piece.condition, facts)) anyShown = piece.shown = true
+    }
+    if (!anyShown) return
     const left = here.filter(({ piece }) => !piece.shown)
     if (left.length > 0) waiting.set(scene, left)
     else waiting.delete(scene)
