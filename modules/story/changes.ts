@@ -10,11 +10,13 @@ export type Change =
 export function changesBetween(story: StoryRepository, before: Facts, after: Facts): Change[] {
   const changes: Change[] = []
   for (const stat of story.getNumberDefs()) {
+    if (after.stats[stat.key] === before.stats[stat.key]) continue
     const by = numberOf(after, stat.key) - numberOf(before, stat.key)
     if (by !== 0 && holds(stat.met, after)) changes.push({ kind: 'stat', stat, by })
   }
 
   function addItems(kind: 'gained' | 'lost', held: Facts, notHeld: Facts): void {
+    if (held.inventory === notHeld.inventory) return
     const items = heldItems(story, held).filter(({ key }) => !notHeld.inventory.includes(key))
     if (items.length > 0) changes.push({ kind, items })
   }

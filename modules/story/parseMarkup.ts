@@ -27,10 +27,18 @@ export const TAG = /\[(?:(?:else )?if\b[^[\]]*|else|\/if)\]/
 /** An escaped character, a tag, a token, an asterisk or a paragraph break. */
 const MARK = new RegExp(`(\\\\[^\\w\\s]|${TAG.source}|\\{[^{}\\n]*\\}|\\*|\\n\\n)`)
 
+const MARK_STARTS = ['[', '*', '{', '\\', '\n']
+
+/** True of most paragraphs, and far quicker to find out than by parsing them. */
+function isPlainProse(source: string): boolean {
+  return !MARK_STARTS.some((start) => source.includes(start))
+}
+
 export function parseMarkup(
   source: string,
   readCondition: (text: string, offset: number) => Condition = (text) => parseCondition(text)
 ): MarkupNode[] {
+  if (source && isPlainProse(source)) return [{ kind: 'text', text: source, offset: 0 }]
   const open: { branches: Branch[]; outer: MarkupNode[] }[] = []
   let nodes: MarkupNode[] = []
   let offset = 0
