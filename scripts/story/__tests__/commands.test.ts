@@ -49,9 +49,13 @@ const out = path.join(folder, 'out')
 
 function run(command: string, ...args: string[]) {
   const script = `scripts/story/${command}.ts`
-  return spawnSync(process.execPath, ['--import', 'tsx', script, '--source', source, ...args], {
-    encoding: 'utf8',
-  })
+  return spawnSync(
+    process.execPath,
+    ['--require', 'tsx/cjs', script, '--source', source, ...args],
+    {
+      encoding: 'utf8',
+    }
+  )
 }
 
 beforeAll(() => {
