@@ -41,6 +41,8 @@ export interface BookChoice {
 export interface BookScene {
   place: Place
   scene: Scene
+  /** The scene as it is hashed and shipped. */
+  json: string
   text: BookText
   choices: BookChoice[]
 }

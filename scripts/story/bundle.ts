@@ -11,7 +11,7 @@ function cutIntoParts({ scenes }: Book): { firstId: string; scenes: string[] }[]
   const parts: { firstId: string; scenes: string[] }[] = []
   let room = 0
   for (const id of [...scenes.keys()].sort()) {
-    const json = JSON.stringify(scenes.get(id)!.scene)
+    const { json } = scenes.get(id)!
     if (json.length >= room) {
       parts.push({ firstId: id, scenes: [] })
       room = PART_SIZE - 1

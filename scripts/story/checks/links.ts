@@ -4,7 +4,7 @@ import { flood, groupBy } from '../collections'
 import { didYouMean } from '../compile/scope'
 import { atomsOf } from '../logic'
 
-export interface Link extends BookChoice {
+export interface Link extends Pick<BookChoice, 'place' | 'choice'> {
   from: BookScene
 }
 
@@ -12,7 +12,7 @@ type LinksInto = Map<string, Link[]>
 
 export function linksInto({ scenes }: Book): LinksInto {
   const links = [...scenes.values()].flatMap((from) =>
-    from.choices.map((one) => ({ ...one, from }))
+    from.choices.map(({ place, choice }) => ({ place, choice, from }))
   )
   return groupBy(links, ({ choice }) => choice.targetSceneId)
 }

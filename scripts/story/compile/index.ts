@@ -38,7 +38,7 @@ function assembleStory(scope: Scope, chapters: BookChapter[], scenes: BookScene[
     endingTitles: [...new Set(scenes.flatMap(({ scene }) => scene.endingTitle ?? []))],
   }
   const hash = createHash('sha256').update(JSON.stringify(content))
-  for (const { scene } of scenes) hash.update(JSON.stringify(scene))
+  for (const { json } of scenes) hash.update(json)
   return { ...content, version: hash.digest('hex').slice(0, 16) }
 }
 

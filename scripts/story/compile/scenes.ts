@@ -51,5 +51,5 @@ export function compileScene(
     isEnding: endings.length > 0,
     endingTitle,
   }
-  return { place: { file, line: parsed.line }, scene, text, choices }
+  return { place: { file, line: parsed.line }, scene, json: JSON.stringify(scene), text, choices }
 }

@@ -50,7 +50,7 @@ ChoiceId
   = @$[a-z0-9_]+ _
 
 ChoiceText
-  = ":" text:$(!"->" [^\n])* { return text.trim() }
+  = ":" text:$(!"->" !"\n" @.)* { return text.trim() }
 
 Ending
   = line:Here _ "ending:" _ text:Rest { return { kind: 'ending', line, text } }
@@ -67,8 +67,9 @@ Skip
 Comment
   = _ "//" Rest
 
+// Nearly every character passes through here, and [^\n] would run a regular expression on each.
 Rest
-  = @$[^\n]* "\n"
+  = @$(!"\n" @.)* "\n"
 
 Here
   = "" { return options.lineAt(offset()) }
