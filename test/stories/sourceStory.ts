@@ -31,5 +31,5 @@ export function sourceStory(text: string, otherFiles?: Record<string, string>) {
 
 /** One scene and an ending. The prose is on line 2 and the choices follow it directly. */
 export function onePage(prose: string, choices = '') {
-  return `## start\n${prose}\n${choices}\n- go: Go. -> end\n## end\nDone.\nending: Done`
+  return `## start\n${prose}\n${choices}\n- go: Go. -> end\n  do: gain flare\n## end\nDone.\nending: Done`
 }

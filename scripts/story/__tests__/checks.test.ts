@@ -123,7 +123,7 @@ describe('the shape of the book', () => {
   it('has no scene that could offer nothing', () => {
     expectFault('## start\nText.', 1, 'no choice')
     expectFault(
-      '## start\nText.\n- a: A. -> end\n  if: has flare\n## end\nText.\nending: End',
+      '## start\nText.\n- a: A. -> end\n  if: nerve>=50\n## end\nText.\nending: End',
       1,
       'no choice'
     )
@@ -152,6 +152,10 @@ describe('the shape of the book', () => {
     expectFault(`flag fed: Fed.\n${onePage('Text.\n\nMore\n[if fed]a[/if]')}`, 6, 'never set')
   })
 
+  it('rejects a condition on an item that no choice gains', () => {
+    expectFault(`item rope: rope\n${onePage('[if has rope]a[/if]')}`, 3, 'never gained')
+  })
+
   it('reports a duplicate at both places', () => {
     const faults = faultsOf(`flag fed: Fed.\n${onePage('Text.', '- go: Go. -> end')}`, {
       'b.txt': 'flag fed: Also.\n## end\nText.\nending: End',
@@ -160,9 +164,9 @@ describe('the shape of the book', () => {
       'a.txt:1: The name "fed" is also at b.txt:1. Rename one.',
       'a.txt:4: The choice id "go" is also at a.txt:5. Rename one.',
       'a.txt:5: The choice id "go" is also at a.txt:4. Rename one.',
-      'a.txt:6: The scene id "end" is also at b.txt:2. Rename one.',
+      'a.txt:7: The scene id "end" is also at b.txt:2. Rename one.',
       'b.txt:1: The name "fed" is also at a.txt:1. Rename one.',
-      'b.txt:2: The scene id "end" is also at a.txt:6. Rename one.',
+      'b.txt:2: The scene id "end" is also at a.txt:7. Rename one.',
     ])
   })
 })

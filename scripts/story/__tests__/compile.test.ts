@@ -70,6 +70,7 @@ One [if has flare]two[else]three[/if] *four*.
 - else fair -> end
   if: nerve>=20
 - else weak: Lean. -> end
+  do: gain flare
 ## end
 {name} {is not|are not}.
 ending: End`)
@@ -128,7 +129,7 @@ ${chain}
 ## door-gives
 ${prose}
 - on: On. -> rope
-  do: set job_cook
+  do: set job_cook, gain flare, gain crowbar
 ## door-holds
 It holds.
 ending: Exposure`,

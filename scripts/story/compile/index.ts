@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto'
 import { createRepository, type Scene, type Story } from '@modules/story'
 import type { Book, BookChapter, BookScene, Fault } from '../book'
 import { checkFlags } from '../checks/flags'
+import { checkItems } from '../checks/items'
 import { checkLinks } from '../checks/links'
 import { reportDuplicates } from '../checks/names'
 import { STRAY_IN_HEAD } from '../checks/strays'
@@ -86,5 +87,6 @@ export function compileBook(sources: SourceFile[]): { book: Book; faults: Fault[
     flagPlaces: new Map(declared('flag').map(({ key, place }) => [key, place])),
     scope,
   }
-  return { book, faults: [...scope.faults, ...checkLinks(book), ...checkFlags(book)] }
+  const faults = [...scope.faults, ...checkLinks(book), ...checkFlags(book), ...checkItems(book)]
+  return { book, faults }
 }

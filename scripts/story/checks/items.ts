@@ -1,0 +1,23 @@
+import type { Book, Fault } from '../book'
+import { atomsOf } from '../logic'
+
+function findGainedItemKeys(book: Book): Set<string> {
+  const choices = [...book.scenes.values()].flatMap(({ scene }) => scene.choices)
+  const effects = choices.flatMap((choice) => choice.effects)
+  return new Set(effects.filter(({ op }) => op === 'addItem').map(({ key }) => key))
+}
+
+/** Reports each `has` condition on an item for which no choice has a `gain` effect. */
+export function checkItems(book: Book): Fault[] {
+  const gainedItemKeys = findGainedItemKeys(book)
+  return book.scope.readings.flatMap((reading) =>
+    atomsOf(reading.condition)
+      .filter(({ op, key }) => op === 'has' && !gainedItemKeys.has(key))
+      .map(({ key }) => ({
+        ...reading.place,
+        message: `The item "${key}" is read here and never gained. Add "gain ${key}" to a choice.`,
+        // An unwritten file can supply the effect, so story:check reports this as a note.
+        looseEnd: true,
+      }))
+  )
+}
