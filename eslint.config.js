@@ -34,7 +34,14 @@ const zones = Object.entries(MAY_IMPORT).map(([target, allowed]) => ({
 }))
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', 'assets/story/', 'playwright-report/', 'test-results/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '.bench/',
+    'assets/story/',
+    'playwright-report/',
+    'test-results/',
+  ]),
   expoConfig,
   {
     ignores: TESTS,

@@ -2,6 +2,7 @@ const { defineConfig } = require('@playwright/test')
 const which = require('which')
 
 const port = Number(process.env.PREVIEW_PORT ?? 8573)
+const buildDirectory = process.env.PREVIEW_BUILD_DIRECTORY ?? 'dev/dist'
 
 const executablePath =
   process.env.CHROMIUM_PATH ??
@@ -29,6 +30,11 @@ module.exports = defineConfig({
   projects: [
     { name: 'tests', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts', use: { deviceScaleFactor: 2 } },
+    { name: 'benchmarks', testMatch: '*.bench.ts', workers: 1, timeout: 1_800_000 },
   ],
-  webServer: { command: `npm run expo -- serve dev/dist --port ${port}`, port, timeout: 120_000 },
+  webServer: {
+    command: `npm run expo -- serve ${buildDirectory} --port ${port}`,
+    port,
+    timeout: 120_000,
+  },
 })

@@ -30,6 +30,12 @@ export function spread(values: number[]): { least: number; median: number; most:
   return { least: sorted[0], median: sorted[sorted.length >> 1], most: sorted[sorted.length - 1] }
 }
 
+/** The nearest-rank percentile of `values`, for `percent` in (0, 100]. */
+export function getPercentile(values: number[], percent: number): number {
+  const sorted = [...values].sort((a, b) => a - b)
+  return sorted[Math.ceil((sorted.length * percent) / 100) - 1]
+}
+
 /** Adds to `reached` everything that `next` leads to from `starts`. */
 export function flood<T>(starts: T[], next: (from: T) => T[], reached = new Set<T>()): Set<T> {
   const queue = [...starts]

@@ -2,16 +2,18 @@ import { test as base, expect, type Page } from '@playwright/test'
 import { storageKey } from '../../dev/browserFiles'
 import { diskOf, READER, textOf, type Device, type Stop } from './book'
 
-function drive(page: Page) {
-  let skipped = 0
+/** Simulated time between taps. It must exceed the app's double-tap window. */
+export const TAP_INTERVAL_MS = 5000
+
+export function createAppDriver(page: Page, advanceClock: () => Promise<void>) {
   const app = {
     page,
     paragraphs: page.getByTestId('paragraph').filter({ visible: true }),
     button: (name: string | RegExp) => page.getByRole('button', { name, exact: true }),
     file: (name: string) => page.evaluate((key) => localStorage.getItem(key), storageKey(name)),
 
-    /** Launches the app on a device that holds just these files. */
-    async open(device: Device = {}) {
+    /** Replaces the contents of localStorage with the files of `device`, without launching the app. */
+    async seedStorage(device: Device) {
       const entries = [...(await diskOf(device))].map(([name, text]) => [storageKey(name), text])
       // The same storage with no app running, which could write over the new files.
       await page.goto('/metadata.json')
@@ -19,12 +21,16 @@ function drive(page: Page) {
         localStorage.clear()
         for (const [key, text] of files) localStorage[key] = text
       }, entries)
+    },
+
+    async open(device: Device = {}) {
+      await app.seedStorage(device)
       await page.goto('/')
       await expect(app.button('New Game')).toBeVisible()
     },
 
     /** Moves the clock on, so that the next tap is not taken for half of a double tap. */
-    pause: () => page.clock.setSystemTime(Date.now() + (skipped += 5000)),
+    pause: advanceClock,
 
     /** Presses buttons in turn. Of two with one name, the later is in a dialog and so in front. */
     async tap(...names: (string | RegExp)[]) {
@@ -49,12 +55,18 @@ function drive(page: Page) {
 
     expectPage: (stop: Stop) => expect(app.paragraphs).toHaveText(textOf(stop)),
 
+    async selectChoice({ taken }: Stop) {
+      const radio = page.getByRole('radio').nth(taken)
+      await radio.waitFor()
+      await app.pause()
+      await radio.click()
+    },
+
     /** Checks each page's text and takes the route's choice, stopping on the last page. */
     async play(route: Stop[]) {
       for (const stop of route.slice(0, -1)) {
         await app.expectPage(stop)
-        await app.pause()
-        await page.getByRole('radio').nth(stop.taken).click()
+        await app.selectChoice(stop)
         await app.button('Next').click()
       }
       await app.expectPage(route.at(-1)!)
@@ -63,14 +75,19 @@ function drive(page: Page) {
   return app
 }
 
-export type App = ReturnType<typeof drive>
+export type App = ReturnType<typeof createAppDriver>
 
 export const test = base.extend<{ app: App }>({
   async app({ page }, provide) {
     const errors: Error[] = []
     page.on('pageerror', (error) => errors.push(error))
     await page.clock.install()
-    await provide(drive(page))
+    let clockOffsetMs = 0
+    function advanceClock() {
+      clockOffsetMs += TAP_INTERVAL_MS
+      return page.clock.setSystemTime(Date.now() + clockOffsetMs)
+    }
+    await provide(createAppDriver(page, advanceClock))
     expect(errors).toEqual([])
   },
 })

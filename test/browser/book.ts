@@ -1,12 +1,14 @@
 // The novel keeps changing, so tests find their pages by playing its recorded routes.
-import { bundledStory as story } from '@config/story'
 import { createStores, type Playthrough, type Settings, type Slot } from '@modules/saves'
 import { beginJourney, choose, plainText, viewPage, type Identity, type Page } from '@modules/story'
 import { loadBook } from '../../scripts/story/cli'
 import { readByEnding, replay, ROUTES_FILE } from '../../scripts/story/play/routes'
 import { memoryFiles, type Disk } from '../standIns/memoryFiles'
 
-export { story }
+const STORY_DIRECTORY = process.env.PREVIEW_STORY_DIRECTORY ?? 'story'
+const book = loadBook(STORY_DIRECTORY)
+
+export const story = book.repository
 export const READER: Identity = { name: 'Rook', gender: 'nonbinary', orientation: 'bi' }
 
 export interface Stop {
@@ -16,11 +18,8 @@ export interface Stop {
   taken: number
 }
 
-let book: ReturnType<typeof loadBook> | undefined
-
 function choicesTo(title: string) {
-  book ??= loadBook('story')
-  for (const route of readByEnding('story', ROUTES_FILE).get(title) ?? []) {
+  for (const route of readByEnding(STORY_DIRECTORY, ROUTES_FILE).get(title) ?? []) {
     const { steps, last } = replay(book, READER, route)
     if (last.endingTitle === title) return steps.map(({ choice }) => choice.id)
   }
