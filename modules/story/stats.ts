@@ -1,5 +1,6 @@
 import { holds, numberOf, type Facts } from './conditions'
 import type { StoryRepository } from './repository'
+import { plainText, renderLine } from './text'
 import type { ItemDef, StatDef } from './types'
 
 export interface KnownStat extends StatDef {
@@ -11,7 +12,11 @@ export function knownStats(story: StoryRepository, facts: Facts): KnownStat[] {
   return story
     .getNumberDefs()
     .filter((def) => holds(def.met, facts))
-    .map((def) => ({ ...def, value: numberOf(facts, def.key) }))
+    .map((def) => ({
+      ...def,
+      value: numberOf(facts, def.key),
+      reminder: def.reminder && plainText(renderLine(def.reminder, facts)),
+    }))
 }
 
 export function heldItems(story: StoryRepository, facts: Facts): ItemDef[] {

@@ -52,7 +52,7 @@ export interface StatDef {
   label: string
   /** Shown as dollars. */
   money?: boolean
-  /** One line on who an ally or faction is. */
+  /** One line of markup that describes an ally or faction. `knownStats` renders it. */
   reminder?: string
   /** An ally or faction stays out of sight until this holds. */
   met?: Condition

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs'
-import { beginJourney, choose, isDrawnTo, plainText, viewPage } from '@modules/story'
+import { beginJourney, choose, isDrawnTo, knownStats, plainText, viewPage } from '@modules/story'
 import {
   compileSource,
   DECLARATIONS,
@@ -111,6 +111,20 @@ describe('the compiled story', () => {
     expect(versionOf(`// A comment.\n${source}`)).toBe(versionOf(source))
     expect(versionOf(source.replace('Three', 'Four'))).not.toBe(versionOf(source))
   })
+})
+
+it.each([
+  [0, 'Keeps the pot.'],
+  [50, 'Keeps a bowl for Rook.'],
+])('renders a conditional reminder when the stat is %i', (value, expectedReminder) => {
+  const { repository } = sourceStory(`relationship verna: Verna
+  reminder: Keeps [if verna>=50]a bowl for {name}[else]the pot[/if].
+${onePage('Text.')}`)
+  const journey = beginJourney(repository, { ...READERS[0], name: 'Rook' })
+
+  const stats = knownStats(repository, { ...journey, stats: { verna: value } })
+
+  expect(stats.find(({ key }) => key === 'verna')?.reminder).toBe(expectedReminder)
 })
 
 it("compiles the writing guide's examples as one book", () => {

@@ -4,7 +4,7 @@ import { reportDuplicates } from '../checks/names'
 import type { ParsedDeclaration } from '../source/parse'
 import { compileCondition, compileNamedCondition } from './conditions'
 import { readFields, report, type Scope, type Written } from './scope'
-import { compileLabel } from './text'
+import { compileLabel, compileLine } from './text'
 
 export type Declaration = ParsedDeclaration & Written
 
@@ -29,12 +29,17 @@ export function readValue(
   return match?.slice(1) ?? []
 }
 
-/** Returns its `met:`, which cannot be compiled until every name is declared. */
+/** Fields that can contain conditions, and so are compiled after every name is declared. */
+interface DeferredFields {
+  met?: Written
+  reminder?: Written
+}
+
 function declareNumber(
   scope: Scope,
   declaration: Declaration,
   kind: Exclude<StatKind, 'flag'>
-): Written | undefined {
+): DeferredFields {
   const { key, place } = declaration
   const fields = readFields(scope, place.file, declaration.fields, NUMBERS[kind].fields)
   const isYes = (field?: Written): boolean =>
@@ -49,7 +54,6 @@ function declareNumber(
     initial: Number(initial ?? 0),
     label: compileLabel(scope, declaration),
     money: isYes(fields.money) || undefined,
-    reminder: fields.reminder && compileLabel(scope, fields.reminder),
   }
   if (Number(def.initial) < def.min || Number(def.initial) > def.max) {
     report(scope, place, `Give ${key} an "initial:" in its range, ${def.min} to ${def.max}.`)
@@ -61,7 +65,7 @@ function declareNumber(
     if (gender) scope.romances.set(key, gender)
     else report(scope, fields.romance.place, `Write one of: ${GENDERS.join(', ')}.`)
   }
-  return fields.met
+  return { met: fields.met, reminder: fields.reminder }
 }
 
 function namespaceOf({ kind }: Declaration): string {
@@ -71,7 +75,7 @@ function namespaceOf({ kind }: Declaration): string {
 
 /** Fills the scope with every stat, flag, item and named condition. */
 export function declareAll(scope: Scope, declarations: Declaration[]): void {
-  const meetings = new Map<string, Written | undefined>()
+  const deferredFieldsByKey = new Map<string, DeferredFields>()
   for (const declaration of declarations) {
     const { kind, key, place, text } = declaration
     if (kind === 'chapter') continue
@@ -88,7 +92,7 @@ export function declareAll(scope: Scope, declarations: Declaration[]): void {
       const label = compileLabel(scope, declaration)
       scope.items.set(key, { key, label, weapon: kind === 'weapon' })
     } else {
-      meetings.set(key, declareNumber(scope, declaration, kind))
+      deferredFieldsByKey.set(key, declareNumber(scope, declaration, kind))
     }
   }
 
@@ -96,8 +100,10 @@ export function declareAll(scope: Scope, declarations: Declaration[]): void {
     if (canHold(compileNamedCondition(scope, named), scope.stats)) continue
     report(scope, named.place, 'This condition contradicts itself. Mend or remove it.')
   }
-  for (const [key, met] of meetings) {
-    if (met) scope.stats.get(key)!.met = compileCondition(scope, met)
+  for (const [key, { met, reminder }] of deferredFieldsByKey) {
+    const statDef = scope.stats.get(key)!
+    if (met) statDef.met = compileCondition(scope, met)
+    if (reminder) statDef.reminder = compileLine(scope, reminder).paragraphs[0]
   }
   reportDuplicates(
     scope,

@@ -97,7 +97,7 @@ export function compileLine(scope: Scope, written: Written, setting: Setting = {
   return compileText(scope, file, [{ line, text: written.text }], setting)
 }
 
-/** Titles, labels and reminders are shown as they stand. */
+/** Titles and labels are plain text, so markup in `text` is reported as a fault. */
 export function compileLabel(scope: Scope, { place, text }: Written): string {
   if (!text) report(scope, place, 'Write a title or label after the colon.')
   if (/[{}*]|\[if\b/.test(text)) report(scope, place, 'Markup does not work here. Remove it.')
