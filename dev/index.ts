@@ -1,4 +1,14 @@
+import { registerApp } from '@app/register'
 import { bundledStory } from '@config/story'
-import { registerPreview } from './registerPreview'
+import { deviceHaptics } from '@modules/device/haptics'
+import { deviceIds } from '@modules/device/ids'
+import { createStores } from '@modules/saves'
+import { browserFiles } from './browserFiles'
 
-registerPreview(bundledStory)
+registerApp({
+  story: bundledStory,
+  ...createStores(browserFiles()),
+  ids: deviceIds,
+  haptics: deviceHaptics,
+  clock: Date,
+})
