@@ -13,6 +13,11 @@ const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufe
 const CHARACTER = /.[\p{M}\u200c\u200d]{0,4}/gu
 const NAME = /^(?:\p{L}[\p{M}\u200c\u200d]*|[ '‘’\u2010\u2011-])*$/u
 
+function isWithinCharacterLimit(text: string, limit: number): boolean {
+  // `text.length` is an upper bound on the character count, so most input needs no matching.
+  return text.length <= limit || (text.match(CHARACTER) ?? []).length <= limit
+}
+
 function typedText(limit: number): v.GenericSchema<string> {
   return v.pipe(
     v.string(),
@@ -20,7 +25,7 @@ function typedText(limit: number): v.GenericSchema<string> {
     v.trim(),
     v.normalize('NFC'),
     v.nonEmpty('empty'),
-    v.check((text) => (text.match(CHARACTER) ?? []).length <= limit, 'tooLong')
+    v.check((text) => isWithinCharacterLimit(text, limit), 'tooLong')
   )
 }
 
