@@ -8,6 +8,7 @@ import { HomeScreen } from './home/HomeScreen'
 import { ReaderScreen } from './reader/ReaderScreen'
 import type { Routes } from './routes'
 import { SavesScreen } from './saves/SavesScreen'
+import { ScreenAppearance } from './ScreenAppearance'
 import { SettingsScreen } from './settings/SettingsScreen'
 import { SetupScreen } from './setup/SetupScreen'
 import { StatsScreen } from './stats/StatsScreen'
@@ -23,7 +24,10 @@ export function Navigator(): ReactElement {
       theme={{ ...DefaultTheme, dark, colors }}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation, cardStyle: { flex: 1 } }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation, cardStyle: { flex: 1 } }}
+        screenLayout={({ children }) => <ScreenAppearance>{children}</ScreenAppearance>}
+      >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Setup" component={SetupScreen} />
         <Stack.Screen name="Reader" component={ReaderScreen} />

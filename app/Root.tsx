@@ -2,6 +2,7 @@ import { Provider } from 'jotai'
 import { useState, type ReactElement } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+import { AppearanceProvider } from '@components/AppearanceProvider'
 import type { Services } from '@modules/saves'
 import { createAppStore } from '@state/index'
 import { Shell } from './Shell'
@@ -16,7 +17,9 @@ export function Root({ services }: RootProps): ReactElement {
     <Provider store={store}>
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <Shell />
+          <AppearanceProvider>
+            <Shell />
+          </AppearanceProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </Provider>

@@ -1,10 +1,9 @@
-import { useAtomValue } from 'jotai'
 import type { ReactElement, Ref } from 'react'
-import { StyleSheet, Text, useWindowDimensions, type TextProps } from 'react-native'
+import { StyleSheet, Text, type TextProps } from 'react-native'
 import { THEMES, type TextColor } from '@constants/themes'
 import { typeSpec, typeStyle, type Variant } from '@constants/typography'
+import { useAppearance } from '@hooks/useAppearance'
 import type { Settings } from '@modules/saves'
-import { settingsAtom } from '@state/index'
 
 export interface AppTextProps extends TextProps {
   variant: Variant
@@ -29,20 +28,19 @@ export function AppText({
   style,
   ...props
 }: AppTextProps): ReactElement {
-  const settings = useAtomValue(settingsAtom)
-  const { fontScale } = useWindowDimensions()
-  const spec = typeSpec(variant, settings)
+  const appearance = useAppearance()
+  const spec = typeSpec(variant, appearance)
   return (
     <Text
       // iOS clips mounted text when the system's scale changes.
-      key={fontScale}
+      key={appearance.fontScale}
       maxFontSizeMultiplier={spec.maxScale}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...('ref' in props && { tabIndex: -1 })}
       {...props}
       style={[
-        typeStyle(spec, font ?? settings.font, italic),
-        { color: THEMES[settings.theme][color] },
+        typeStyle(spec, font ?? appearance.font, italic),
+        { color: THEMES[appearance.theme][color] },
         centered ? styles.centered : styles.left,
         style,
       ]}

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
-import { useAtomValue } from 'jotai'
 import type { ReactElement } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { COMMON } from '@assets/copy/common'
 import { COLUMN } from '@constants/layout'
 import { HEADER_MAX_SCALE } from '@constants/typography'
+import { useAppearance } from '@hooks/useAppearance'
 import { useArrivalFocus } from '@hooks/useArrivalFocus'
 import { useTheme } from '@hooks/useTheme'
-import { settingsAtom } from '@state/index'
 import { AppText } from './AppText'
 import { TextButton } from './TextButton'
 
@@ -29,8 +28,7 @@ export function Header({ title, left, right, takesFocus = true }: HeaderProps): 
   const navigation = useNavigation()
   const theme = useTheme()
   const heading = useArrivalFocus()
-  const { font } = useAtomValue(settingsAtom)
-  const { fontScale } = useWindowDimensions()
+  const { font, fontScale } = useAppearance()
   // Equal sides keep the title centred.
   const side = { width: (font === 'dyslexic' ? 66 : 52) * Math.min(fontScale, HEADER_MAX_SCALE) }
   return (

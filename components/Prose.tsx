@@ -1,9 +1,8 @@
-import { useAtomValue } from 'jotai'
 import type { ReactElement } from 'react'
 import { Text } from 'react-native'
 import { typeSpec, typeStyle } from '@constants/typography'
+import { useAppearance } from '@hooks/useAppearance'
 import type { Paragraph } from '@modules/story'
-import { settingsAtom } from '@state/index'
 import { AppText, type AppTextProps } from './AppText'
 
 interface ProseProps extends AppTextProps {
@@ -12,8 +11,8 @@ interface ProseProps extends AppTextProps {
 
 /** One paragraph. A whole page in one Text would go blank on iOS. */
 export function Prose({ spans, ...props }: ProseProps): ReactElement {
-  const settings = useAtomValue(settingsAtom)
-  const slanted = typeStyle(typeSpec(props.variant, settings), settings.font, true)
+  const appearance = useAppearance()
+  const slanted = typeStyle(typeSpec(props.variant, appearance), appearance.font, true)
   return (
     <AppText {...props}>
       {spans.map(({ text, italic }, index) =>

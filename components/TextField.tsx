@@ -1,10 +1,9 @@
-import { useAtomValue } from 'jotai'
 import { useId, type ReactElement, type Ref } from 'react'
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native'
 import { RADIUS } from '@constants/layout'
 import { typeSpec, typeStyle } from '@constants/typography'
+import { useAppearance } from '@hooks/useAppearance'
 import { useTheme } from '@hooks/useTheme'
-import { settingsAtom } from '@state/index'
 import { AppText } from './AppText'
 import { Problem } from './Problem'
 import { Section } from './Section'
@@ -18,9 +17,9 @@ interface TextFieldProps extends TextInputProps {
 
 export function TextField({ label, hint, error, ...props }: TextFieldProps): ReactElement {
   const theme = useTheme()
-  const settings = useAtomValue(settingsAtom)
+  const appearance = useAppearance()
   const noteId = useId()
-  const { fontFamily, fontSize } = typeStyle(typeSpec('button', settings), settings.font)
+  const { fontFamily, fontSize } = typeStyle(typeSpec('button', appearance), appearance.font)
   const colors = {
     color: theme.text,
     backgroundColor: theme.panel,

@@ -29,7 +29,13 @@ const SCALE = {
 
 export type Variant = keyof typeof SCALE | 'story' | 'choice' | 'aside'
 
-export function typeSpec(variant: Variant, { textSize, lineSpacing }: Settings): TypeSpec {
+type TextSettings = Pick<Settings, 'textSize' | 'lineSpacing'>
+
+export function getParagraphSpacing({ textSize, lineSpacing }: TextSettings): number {
+  return Math.round(textSize * lineSpacing * 0.6)
+}
+
+export function typeSpec(variant: Variant, { textSize, lineSpacing }: TextSettings): TypeSpec {
   if (variant === 'story') return { face: 'serif', size: textSize, leading: lineSpacing }
   if (variant === 'choice') return { face: 'serif', size: textSize - 1, leading: lineSpacing }
   if (variant === 'aside') return { ...SCALE.caption, size: Math.max(13, textSize / 2 + 5) }

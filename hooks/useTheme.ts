@@ -1,7 +1,6 @@
-import { useAtomValue } from 'jotai'
 import { THEMES, type Theme } from '@constants/themes'
-import { settingsAtom } from '@state/index'
+import { useAppearance } from './useAppearance'
 
 export function useTheme(): Theme {
-  return THEMES[useAtomValue(settingsAtom).theme]
+  return THEMES[useAppearance().theme]
 }

@@ -9,7 +9,14 @@ export { busyAtom } from './exclusive'
 export { launchAtom } from './launch'
 export { continueAtom, loadAtom } from './loading'
 export type { Notice, Outcome } from './outcome'
-export { earlierPagesAtom, pageAtom, pageShownAtom, playthroughAtom, type ReaderPage } from './page'
+export {
+  earlierPagesAtom,
+  pageAtom,
+  pageKeyAtom,
+  pageShownAtom,
+  playthroughAtom,
+  type ReaderPage,
+} from './page'
 export { markParagraphAtom } from './position'
 export { answerAtom, questionAtom, type Answer, type Question } from './questions'
 export { renameSaveAtom } from './renaming'
@@ -18,6 +25,6 @@ export type { SaveEntry } from './saveEntry'
 export { autosaveAtom, canContinueAtom, refreshSavesAtom, saveListAtom } from './saveList'
 export { saveToSlotAtom } from './saving'
 export { createAppStore, storyAtom, type AppStore } from './services'
-export { changeSettingsAtom, settingsAtom } from './settings'
+export { changeSettingsAtom, isConfirmEnabledAtom, settingsAtom } from './settings'
 export { SETTLE_MS } from './settling'
 export { catchUpAtom, failedWritesAtom, type WriteKind } from './writes'

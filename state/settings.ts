@@ -12,6 +12,9 @@ export const settingsAtom = atom((get) =>
   completeSettings({ ...get(storedSettingsAtom), ...get(changedSettingsAtom) })
 )
 
+/** Subscribers are notified only when this setting changes. */
+export const isConfirmEnabledAtom = atom((get) => get(settingsAtom).confirmChoice)
+
 export const changeSettingsAtom = atom(null, (get, set, changes: Partial<Settings>): void => {
   const { settings, crashes } = get(servicesAtom)
   const changed = { ...get(changedSettingsAtom), ...changes }

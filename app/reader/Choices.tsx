@@ -4,7 +4,12 @@ import { StyleSheet, View } from 'react-native'
 import { READER } from '@assets/copy/reader'
 import { GAP } from '@constants/layout'
 import { useAction } from '@hooks/useAction'
-import { selectChoiceAtom, selectedChoiceAtom, settingsAtom, type ReaderPage } from '@state/index'
+import {
+  isConfirmEnabledAtom,
+  selectChoiceAtom,
+  selectedChoiceAtom,
+  type ReaderPage,
+} from '@state/index'
 import { ChoiceRow } from './ChoiceRow'
 
 interface ChoicesProps {
@@ -12,12 +17,12 @@ interface ChoicesProps {
 }
 
 export function Choices({ page }: ChoicesProps): ReactElement {
-  const { confirmChoice } = useAtomValue(settingsAtom)
+  const isConfirmEnabled = useAtomValue(isConfirmEnabledAtom)
   const selected = useAtomValue(selectedChoiceAtom)
   const select = useAction(selectChoiceAtom)
   return (
     <View
-      role={confirmChoice ? 'radiogroup' : 'group'}
+      role={isConfirmEnabled ? 'radiogroup' : 'group'}
       aria-label={READER.choices}
       style={styles.choices}
     >
@@ -25,7 +30,7 @@ export function Choices({ page }: ChoicesProps): ReactElement {
         <ChoiceRow
           key={choice.id}
           choice={choice}
-          selected={confirmChoice ? choice.id === selected : undefined}
+          selected={isConfirmEnabled ? choice.id === selected : undefined}
           onPress={() => select(page.key, choice.id)}
         />
       ))}

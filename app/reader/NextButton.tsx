@@ -3,13 +3,10 @@ import type { ReactElement } from 'react'
 import { READER } from '@assets/copy/reader'
 import { Button } from '@components/Button'
 import { useAction } from '@hooks/useAction'
-import { confirmChoiceAtom, selectedChoiceAtom } from '@state/index'
+import { confirmChoiceAtom, pageKeyAtom, selectedChoiceAtom } from '@state/index'
 
-interface NextButtonProps {
-  pageKey: number
-}
-
-export function NextButton({ pageKey }: NextButtonProps): ReactElement {
+export function NextButton(): ReactElement {
+  const pageKey = useAtomValue(pageKeyAtom)
   const selected = useAtomValue(selectedChoiceAtom)
   const confirm = useAction(confirmChoiceAtom)
   return (

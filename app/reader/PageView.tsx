@@ -1,14 +1,15 @@
-import { useAtomValue } from 'jotai'
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useRef, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View, type Text } from 'react-native'
 import { Prose } from '@components/Prose'
 import { ScrollColumn } from '@components/ScrollColumn'
 import { GUTTER } from '@constants/layout'
+import { getParagraphSpacing } from '@constants/typography'
 import { moveFocus } from '@hooks/focus'
+import { useAppearance } from '@hooks/useAppearance'
 import type { Page } from '@modules/story'
-import { settingsAtom } from '@state/index'
 import { PageLead } from './PageLead'
+import { useMountedParagraphs } from './useMountedParagraphs'
 import { useReadingPosition } from './useReadingPosition'
 
 interface PageViewProps {
@@ -29,12 +30,13 @@ export function PageView({
   onParagraph,
   children,
 }: PageViewProps): ReactElement {
-  const { textSize, lineSpacing } = useAtomValue(settingsAtom)
+  const appearance = useAppearance()
   const count = page.paragraphs.length
   const within = (paragraph: number): number => Math.max(0, Math.min(paragraph, count - 1))
   const lead = useRef<Text>(null)
   const paragraphs = useRef<(Text | null)[]>([])
   const reading = useRef(within(start))
+  const mountedParagraphs = useMountedParagraphs(page.paragraphs, start)
 
   const { scrollProps, measure } = useReadingPosition(within(start), (paragraph) => {
     if (within(paragraph) === reading.current) return
@@ -49,13 +51,13 @@ export function PageView({
     }, [])
   )
 
-  const spacing = { paddingBottom: Math.round(textSize * lineSpacing * 0.6) }
+  const spacing = { paddingBottom: getParagraphSpacing(appearance) }
   return (
     <ScrollColumn {...scrollProps} testID="page" contentContainerStyle={styles.page}>
       <View style={styles.lead} onLayout={(event) => measure(0, event)}>
         <PageLead page={page} changes={changes} startRef={lead} />
       </View>
-      {page.paragraphs.map((spans, index) => (
+      {mountedParagraphs.map((spans, index) => (
         <Prose
           key={index}
           ref={(text) => {
@@ -69,7 +71,7 @@ export function PageView({
         />
       ))}
       <View style={styles.foot} onLayout={(event) => measure(count + 1, event)}>
-        {children}
+        {mountedParagraphs.length === count && children}
       </View>
     </ScrollColumn>
   )

@@ -1,3 +1,4 @@
+import { useAtomValue } from 'jotai'
 import type { ReactElement } from 'react'
 import { COMMON } from '@assets/copy/common'
 import { LOOK_BACK, READER } from '@assets/copy/reader'
@@ -6,14 +7,13 @@ import { Button } from '@components/Button'
 import { Dialog } from '@components/dialog/Dialog'
 import { useAction } from '@hooks/useAction'
 import { useDialog } from '@hooks/useDialog'
-import { restartChapterAtom, saveToSlotAtom, type ReaderPage } from '@state/index'
+import { pageAtom, restartChapterAtom, saveToSlotAtom } from '@state/index'
 import type { ScreenProps } from '../routes'
 
-interface ReaderMenuProps extends Pick<ScreenProps<'Reader'>, 'navigation'> {
-  page: ReaderPage
-}
+type ReaderMenuProps = Pick<ScreenProps<'Reader'>, 'navigation'>
 
-export function ReaderMenu({ page, navigation }: ReaderMenuProps): ReactElement {
+export function ReaderMenu({ navigation }: ReaderMenuProps): ReactElement {
+  const page = useAtomValue(pageAtom)
   const { close } = useDialog()
   const saveToSlot = useAction(saveToSlotAtom)
   const restartChapter = useAction(restartChapterAtom)
@@ -25,7 +25,7 @@ export function ReaderMenu({ page, navigation }: ReaderMenuProps): ReactElement 
 
   return (
     <Dialog menu title={READER.menu} onClose={close}>
-      {page.canLookBack && (
+      {page?.canLookBack && (
         <Button
           label={LOOK_BACK.title}
           onPress={() => leave(() => navigation.push('Reader', { lookingBack: true }))}
@@ -33,7 +33,7 @@ export function ReaderMenu({ page, navigation }: ReaderMenuProps): ReactElement 
       )}
       <Button label={READER.saveToSlot} onPress={() => saveToSlot().then(close)} />
       <Button label={SETTINGS.title} onPress={() => leave(() => navigation.navigate('Settings'))} />
-      {page.endingTitle === undefined && (
+      {page?.endingTitle === undefined && (
         <Button label={READER.restartChapter} onPress={() => restartChapter().then(close)} />
       )}
       <Button label={COMMON.home} onPress={() => leave(() => navigation.popTo('Home'))} />

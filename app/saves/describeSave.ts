@@ -23,6 +23,10 @@ export function savedTime(savedAt: string): string {
   return SAVES.savedAt(dayOf(date), format(date, 'p'))
 }
 
+export function formatSaveTitle(entry: Extract<SaveEntry, { state: 'ready' }>): string {
+  return dotted(entry.playthrough.name, entry.chapter.title)
+}
+
 export function describeSave(entry: SaveEntry): SaveDescription {
   const slot = SAVES.slot(entry.slot)
   if (!('playthrough' in entry)) {
@@ -36,7 +40,7 @@ export function describeSave(entry: SaveEntry): SaveDescription {
   if (entry.state === 'stranded') return { label, title: name, detail: STRANDED }
   return {
     label,
-    title: dotted(name, entry.chapter.title),
+    title: formatSaveTitle(entry),
     detail: dotted(endingTitle && SAVES.ended(endingTitle), savedTime(savedAt)),
   }
 }

@@ -10,9 +10,14 @@ interface StatRowProps {
   stat: KnownStat
 }
 
+/** Skips `toLocaleString` below 1,000, because it creates an Intl formatter, which is slow. */
+function formatMagnitude(magnitude: number): string {
+  return magnitude < 1000 ? String(magnitude) : magnitude.toLocaleString('en-US')
+}
+
 function amountOf({ value, min, money }: KnownStat): string {
   const plus = min < 0 && value > 0 ? '+' : ''
-  return `${value < 0 ? '−' : plus}${money ? '$' : ''}${Math.abs(value).toLocaleString('en-US')}`
+  return `${value < 0 ? '−' : plus}${money ? '$' : ''}${formatMagnitude(Math.abs(value))}`
 }
 
 function meterOf(stat: KnownStat): ViewProps {

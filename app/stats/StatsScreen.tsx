@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { COMMON } from '@assets/copy/common'
 import { STATS } from '@assets/copy/stats'
 import { AppText } from '@components/AppText'
+import { DeferredMount } from '@components/DeferredMount'
 import { Header } from '@components/Header'
 import { Prose } from '@components/Prose'
 import { Screen } from '@components/Screen'
@@ -64,13 +65,15 @@ export function StatsScreen({ navigation }: ScreenProps<'Stats'>): ReactElement 
           </Section>
         )}
         <Section title={STATS.attributes}>{rows('attribute')}</Section>
-        <Section title={STATS.resources}>
-          {rows('resource')}
-          <ItemList label={STATS.weapons} items={items.filter((item) => item.weapon)} />
-          <ItemList label={STATS.belongings} items={items.filter((item) => !item.weapon)} />
-        </Section>
-        <Section title={STATS.allies}>{rows('relationship', STATS.noAllies)}</Section>
-        <Section title={STATS.factions}>{rows('faction', STATS.noFactions)}</Section>
+        <DeferredMount>
+          <Section title={STATS.resources}>
+            {rows('resource')}
+            <ItemList label={STATS.weapons} items={items.filter((item) => item.weapon)} />
+            <ItemList label={STATS.belongings} items={items.filter((item) => !item.weapon)} />
+          </Section>
+          <Section title={STATS.allies}>{rows('relationship', STATS.noAllies)}</Section>
+          <Section title={STATS.factions}>{rows('faction', STATS.noFactions)}</Section>
+        </DeferredMount>
       </ScrollColumn>
     </Screen>
   )
