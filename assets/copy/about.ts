@@ -10,9 +10,9 @@ export const ABOUT = {
     'In the US, call or text 988 to reach the Suicide & Crisis Lifeline. It is free, confidential and open all night.',
   privacy: 'Privacy',
   privacyText:
-    'There is no account, and the app never uses the network. Your saves are kept on this device.',
+    'There is no account, and the app never uses the network. Your saves are kept on this device, and in its backups if you have those turned on.',
   crashReports: 'Keep crash reports',
-  crashReportsNote: 'The latest reports stay on this device. Nothing is sent.',
+  crashReportsNote: 'The latest reports are kept with your saves. The app sends nothing.',
   credits: 'Credits',
   creditLines: [
     'The story is model-written: its text was composed by an AI language model.',

@@ -19,7 +19,7 @@ const reportSchema = v.object({
 
 export type CrashReport = v.InferOutput<typeof reportSchema>
 
-/** The latest reports, oldest first. Nothing leaves the device. */
+/** The latest reports, oldest first. The app never sends them. */
 export interface CrashQueue {
   read(): Promise<Stored<CrashReport[]>>
   add(report: CrashReport): Promise<void>
