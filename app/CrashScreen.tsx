@@ -7,12 +7,14 @@ import { Button } from '@components/Button'
 import { ClearArea } from '@components/ClearArea'
 import { Panel } from '@components/Panel'
 import { ScrollColumn } from '@components/ScrollColumn'
+import { useMarkViewShown } from '@hooks/doubleTap'
 import { useAnnouncement } from '@hooks/useAnnouncement'
 import { useTheme } from '@hooks/useTheme'
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   const theme = useTheme()
   useAnnouncement(CRASH.title)
+  useMarkViewShown()
   return (
     <ClearArea color={theme.ground}>
       <ScrollColumn role="main" contentContainerStyle={styles.column}>

@@ -1,6 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { DefaultTheme, NavigationContainer, type NavigationState } from '@react-navigation/native'
 import { createStackNavigator } from '@react-navigation/stack'
+import { atom, useStore } from 'jotai'
 import type { ReactElement } from 'react'
+import { Platform } from 'react-native'
 import { useReducedMotion } from '@hooks/useReducedMotion'
 import { useTheme } from '@hooks/useTheme'
 import { AboutScreen } from './about/AboutScreen'
@@ -15,17 +17,29 @@ import { StatsScreen } from './stats/StatsScreen'
 
 const Stack = createStackNavigator<Routes>()
 
+/** The stack that a remounted Navigator restores. */
+export const navigationStateAtom = atom<NavigationState | undefined>(undefined)
+
 export function Navigator(): ReactElement {
+  const store = useStore()
   const { dark, ground } = useTheme()
   const animation = useReducedMotion() ? 'none' : undefined
   const colors = { ...DefaultTheme.colors, background: ground, card: ground }
   return (
     <NavigationContainer
       theme={{ ...DefaultTheme, dark, colors }}
+      initialState={store.get(navigationStateAtom)}
+      onStateChange={(state) => store.set(navigationStateAtom, state)}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation, cardStyle: { flex: 1 } }}
+        screenOptions={{
+          headerShown: false,
+          animation,
+          // The default disables iOS's back swipe when `animation` is 'none'.
+          gestureEnabled: Platform.OS === 'ios',
+          cardStyle: { flex: 1 },
+        }}
         screenLayout={({ children }) => <ScreenAppearance>{children}</ScreenAppearance>}
       >
         <Stack.Screen name="Home" component={HomeScreen} />

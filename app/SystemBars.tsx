@@ -2,6 +2,7 @@ import { NavigationBar } from 'expo-navigation-bar'
 import { StatusBar } from 'expo-status-bar'
 import { setBackgroundColorAsync } from 'expo-system-ui'
 import { useEffect, type ReactElement } from 'react'
+import { Appearance, Platform } from 'react-native'
 import { useTheme } from '@hooks/useTheme'
 
 export function SystemBars(): ReactElement {
@@ -9,6 +10,10 @@ export function SystemBars(): ReactElement {
   useEffect(() => {
     void setBackgroundColorAsync(ground)
   }, [ground])
+  // Scroll indicators and text selection menus follow the native colour scheme.
+  useEffect(() => {
+    if (Platform.OS !== 'web') Appearance.setColorScheme(dark ? 'dark' : 'light')
+  }, [dark])
   // Both styles name the colour of the bar's symbols. The bars themselves are clear.
   const symbols = dark ? 'light' : 'dark'
   return (

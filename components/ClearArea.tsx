@@ -13,7 +13,12 @@ export function ClearArea({ color, children }: ClearAreaProps): ReactElement {
   const margins = { marginTop: top, marginRight: right, marginBottom: bottom, marginLeft: left }
   return (
     // An edge-to-edge Android window no longer resizes for the keyboard, so both systems pad.
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: color }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, so the margin counts toward its height.
+      keyboardVerticalOffset={-bottom}
+      style={[styles.fill, { backgroundColor: color }]}
+    >
       <View style={[styles.fill, margins]}>{children}</View>
     </KeyboardAvoidingView>
   )

@@ -1,3 +1,4 @@
+import { atom, useAtomValue } from 'jotai'
 import type { ReactElement } from 'react'
 import { Pressable, StyleSheet } from 'react-native'
 import FlashMessage, {
@@ -8,6 +9,7 @@ import FlashMessage, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { NOTICES } from '@assets/copy/notices'
 import { GAP, RADIUS, TARGET } from '@constants/layout'
+import { useTapGuard } from '@hooks/doubleTap'
 import { useAnnouncement } from '@hooks/useAnnouncement'
 import { useReducedMotion } from '@hooks/useReducedMotion'
 import { useTheme } from '@hooks/useTheme'
@@ -15,6 +17,9 @@ import type { Notice } from '@state/index'
 import { AppText } from './AppText'
 
 const READING_TIME_MS = { least: 2000, perLetter: 70 }
+
+/** The height of the focused screen's header and storage warning. Notices appear below them. */
+export const noticeOffsetAtom = atom(0)
 
 export function notify(notice: Notice): void {
   const message = NOTICES[notice]
@@ -27,13 +32,15 @@ export function notify(notice: Notice): void {
 function NoticeCard({ message: { message } }: MessageComponentProps): ReactElement {
   const theme = useTheme()
   const { top } = useSafeAreaInsets()
+  const offset = useAtomValue(noticeOffsetAtom)
+  const guardTap = useTapGuard()
   useAnnouncement(message)
   return (
     <Pressable
       role="alert"
       tabIndex={-1}
-      onPress={() => hideMessage()}
-      style={[styles.card, { marginTop: top + 5, backgroundColor: theme.text }]}
+      onPress={() => guardTap(hideMessage)}
+      style={[styles.card, { marginTop: top + offset + 5, backgroundColor: theme.text }]}
     >
       <AppText variant="label" centered style={{ color: theme.ground }}>
         {message}

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import type { ReactElement, Ref } from 'react'
+import { StyleSheet, View, type Text } from 'react-native'
 import { RADIUS } from '@constants/layout'
 import { useTheme } from '@hooks/useTheme'
 import { AppText, type AppTextProps } from './AppText'
@@ -9,6 +9,7 @@ import { Tappable } from './Tappable'
 
 interface OptionGroupProps<Value extends string> {
   title: string
+  titleRef?: Ref<Text>
   labels: Record<Value, string>
   value: Value
   onChange: (value: Value) => void
@@ -18,6 +19,7 @@ interface OptionGroupProps<Value extends string> {
 
 export function OptionGroup<Value extends string>({
   title,
+  titleRef,
   labels,
   value,
   onChange,
@@ -26,7 +28,7 @@ export function OptionGroup<Value extends string>({
 }: OptionGroupProps<Value>): ReactElement {
   const theme = useTheme()
   return (
-    <Section title={title}>
+    <Section title={title} titleRef={titleRef}>
       <View role="radiogroup" aria-label={title} style={styles.group}>
         {(Object.keys(labels) as Value[]).map((option) => (
           <Tappable

@@ -1,6 +1,13 @@
 import type { ReactElement, Ref } from 'react'
-import { Platform, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native'
+import { Platform, ScrollView, type ScrollViewProps, type ViewStyle } from 'react-native'
 import { COLUMN, GUTTER } from '@constants/layout'
+
+export const SCROLL_CONTENT: ViewStyle = {
+  ...COLUMN,
+  flexGrow: 1,
+  gap: 24,
+  paddingVertical: GUTTER,
+}
 
 interface ScrollColumnProps extends ScrollViewProps {
   ref?: Ref<ScrollView>
@@ -13,11 +20,7 @@ export function ScrollColumn({ contentContainerStyle, ...props }: ScrollColumnPr
       // A browser's keyboard scrolls only what it can focus.
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
       {...props}
-      contentContainerStyle={[styles.content, contentContainerStyle]}
+      contentContainerStyle={[SCROLL_CONTENT, contentContainerStyle]}
     />
   )
 }
-
-const styles = StyleSheet.create({
-  content: { ...COLUMN, flexGrow: 1, gap: 24, paddingVertical: GUTTER },
-})

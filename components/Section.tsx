@@ -1,16 +1,18 @@
-import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import type { ReactElement, ReactNode, Ref } from 'react'
+import { StyleSheet, View, type Text } from 'react-native'
 import { AppText } from './AppText'
 
 interface SectionProps {
   title: string
+  /** For moving focus to the heading. */
+  titleRef?: Ref<Text>
   children: ReactNode
 }
 
-export function Section({ title, children }: SectionProps): ReactElement {
+export function Section({ title, titleRef, children }: SectionProps): ReactElement {
   return (
     <View style={styles.section}>
-      <AppText variant="eyebrow" color="quiet" level={2}>
+      <AppText {...(titleRef && { ref: titleRef })} variant="eyebrow" color="quiet" level={2}>
         {title}
       </AppText>
       {children}

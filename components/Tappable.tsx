@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native'
 import { TARGET } from '@constants/layout'
+import { useTapGuard } from '@hooks/doubleTap'
 import { rememberOpener } from './dialog/opener'
 import { checkableKeys } from './checkableKeys'
 
@@ -17,7 +18,7 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress' 
   onLongPress?: () => void
 }
 
-/** The base of every control: big enough for a thumb, and dimmed while pressed. */
+/** The base of every control: a 44-point target, a pressed state and the double-tap guard. */
 export function Tappable({
   role = 'button',
   style,
@@ -26,10 +27,13 @@ export function Tappable({
   ...props
 }: TappableProps): ReactElement {
   const view = useRef<View>(null)
+  const guardTap = useTapGuard()
 
   function run(handler?: () => void): void {
-    rememberOpener(view)
-    handler?.()
+    guardTap(() => {
+      rememberOpener(view)
+      handler?.()
+    })
   }
 
   return (

@@ -2,7 +2,7 @@ import { checkName, type NameProblem } from '@modules/saves'
 import { beginJourney, type Identity } from '@modules/story'
 import { exclusiveAction } from './exclusive'
 import { NOT_DONE, type Outcome } from './outcome'
-import { playAtom, shownAtAtom } from './page'
+import { playAtom } from './page'
 import { servicesAtom, timestamp } from './services'
 import { isSettling } from './settling'
 import { mayReplaceAutosaveAtom } from './unsaved'
@@ -12,7 +12,7 @@ export const beginAtom = exclusiveAction(
   async (get, set, identity: Identity): Promise<Outcome<NameProblem>> => {
     const name = checkName(identity.name)
     if (!name.ok) return { done: false, problem: name.problem }
-    if (isSettling(get, get(shownAtAtom))) return NOT_DONE
+    if (isSettling(get)) return NOT_DONE
 
     const consent = await set(mayReplaceAutosaveAtom, 'newGame')
     if (!consent.done) return consent

@@ -1,7 +1,7 @@
 import { atom, type Getter } from 'jotai/vanilla'
-import { changesBetween, choose } from '@modules/story'
+import { changeLine, changesBetween, choose } from '@modules/story'
 import { busyAtom } from './exclusive'
-import { pageAtom, pageKeyAtom, playAtom, playthroughAtom, shownAtAtom } from './page'
+import { pageAtom, pageKeyAtom, playAtom, playthroughAtom } from './page'
 import { servicesAtom } from './services'
 import { settingsAtom } from './settings'
 import { isSettling } from './settling'
@@ -22,15 +22,16 @@ export const selectedChoiceAtom = atom((get): string | null => {
 })
 
 function takesTaps(get: Getter, pageKey: number): boolean {
-  return pageKey === get(pageKeyAtom) && !get(busyAtom) && !isSettling(get, get(shownAtAtom))
+  return pageKey === get(pageKeyAtom) && !get(busyAtom) && !isSettling(get)
 }
 
 const turnPageAtom = atom(null, (get, set, choiceId: string): void => {
   const { story } = get(servicesAtom)
   const before = get(playthroughAtom)
   if (!before) return
-  const after = { ...choose(story, before, choiceId), paragraph: undefined }
-  set(playAtom, after, changesBetween(story, before, after))
+  const after = choose(story, before, choiceId)
+  const changes = changesBetween(story, before, after)
+  set(playAtom, { ...after, paragraph: undefined, changeLine: changeLine(changes) || undefined })
 })
 
 /** A tap on a choice: it selects the choice or, with confirming off, takes it. */

@@ -9,16 +9,10 @@ export { busyAtom } from './exclusive'
 export { launchAtom } from './launch'
 export { continueAtom, loadAtom } from './loading'
 export type { Notice, Outcome } from './outcome'
-export {
-  earlierPagesAtom,
-  pageAtom,
-  pageKeyAtom,
-  pageShownAtom,
-  playthroughAtom,
-  type ReaderPage,
-} from './page'
+export { earlierPagesAtom, pageAtom, pageKeyAtom, playthroughAtom, type ReaderPage } from './page'
 export { markParagraphAtom } from './position'
 export { answerAtom, questionAtom, type Answer, type Question } from './questions'
+export { prepareRemountAtom } from './remount'
 export { renameSaveAtom } from './renaming'
 export { restartChapterAtom } from './restart'
 export type { SaveEntry } from './saveEntry'
@@ -26,5 +20,5 @@ export { autosaveAtom, canContinueAtom, refreshSavesAtom, saveListAtom } from '.
 export { saveToSlotAtom } from './saving'
 export { createAppStore, storyAtom, type AppStore } from './services'
 export { changeSettingsAtom, isConfirmEnabledAtom, settingsAtom } from './settings'
-export { SETTLE_MS } from './settling'
+export { isSettling, markViewShownAtom, SETTLE_MS } from './settling'
 export { catchUpAtom, failedWritesAtom, type WriteKind } from './writes'

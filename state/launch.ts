@@ -1,9 +1,16 @@
 import { atom } from 'jotai/vanilla'
-import { reachedEndingsAtom, recordEndingAtom } from './endings'
+import type { Settings, Stored } from '@modules/saves'
+import { mergeStoredEndingsAtom } from './endings'
 import type { Notice } from './outcome'
-import { currentEntryAtom } from './saveList'
+import { currentEntryAtom, recordSavedEndingsAtom, refreshSavesAtom } from './saveList'
 import { servicesAtom } from './services'
-import { storedSettingsAtom } from './settings'
+import { changeSettingsAtom, storedSettingsAtom } from './settings'
+
+const SETTINGS_NOTICES: Partial<Record<Stored<Settings>['state'], Notice>> = {
+  damaged: 'settingsDamaged',
+  unreadable: 'settingsUnreadable',
+  newer: 'settingsNewer',
+}
 
 /**
  * Reads what Home needs, and never rejects. An autosave that cannot be opened shows in the
@@ -11,14 +18,17 @@ import { storedSettingsAtom } from './settings'
  */
 export const launchAtom = atom(null, async (get, set): Promise<Notice | undefined> => {
   const services = get(servicesAtom)
-  const [settings, endings, autosave] = await Promise.all([
+  const [settings, endings] = await Promise.all([
     services.settings.read(),
     services.endings.read(),
     set(currentEntryAtom, 'auto'),
   ])
   if (settings.state === 'ok') set(storedSettingsAtom, settings.value)
-  if (endings.state === 'ok') set(reachedEndingsAtom, endings.value)
+  // An empty change replaces the damaged file with the defaults, so the notice appears once.
+  if (settings.state === 'damaged') set(changeSettingsAtom, {})
+  if (endings.state === 'ok') set(mergeStoredEndingsAtom, endings.value)
+  if (endings.state === 'damaged') await set(refreshSavesAtom)
   // The app may have been quit between saving an ending and counting it.
-  if (autosave.state === 'ready') set(recordEndingAtom, autosave.playthrough.endingTitle)
-  return settings.state === 'ok' || settings.state === 'empty' ? undefined : 'settingsUnreadable'
+  set(recordSavedEndingsAtom)
+  return SETTINGS_NOTICES[settings.state]
 })

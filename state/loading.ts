@@ -3,7 +3,7 @@ import type { Slot } from '@modules/saves'
 import { exclusiveAction } from './exclusive'
 import { NOT_DONE, type Outcome } from './outcome'
 import { playAtom, showAtom } from './page'
-import { currentEntryAtom } from './saveList'
+import { currentEntryAtom, recordSavedEndingsAtom } from './saveList'
 import { mayReplaceAutosaveAtom } from './unsaved'
 
 /** Opens a save. An unfinished one becomes the autosave; an ended one is only shown. */
@@ -12,6 +12,8 @@ export const loadAtom = exclusiveAction(async (_get, set, slot: Slot): Promise<O
   if (entry.state === 'empty') return NOT_DONE
   if (entry.state !== 'ready') return { done: false, notice: entry.state }
   if (entry.playthrough.status === 'ended') {
+    // The slot may have been unreadable when the saves were listed.
+    set(recordSavedEndingsAtom)
     set(showAtom, entry.playthrough)
     return { done: true }
   }

@@ -9,7 +9,9 @@ export type Notice =
   | 'saveFailed'
   | 'renameFailed'
   | 'deleteFailed'
+  | 'settingsDamaged'
   | 'settingsUnreadable'
+  | 'settingsNewer'
   /** Why a save did not open: its entry's `state`. */
   | 'damaged'
   | 'unreadable'

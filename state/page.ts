@@ -1,10 +1,11 @@
 import { atom } from 'jotai/vanilla'
 import type { Playthrough } from '@modules/saves'
-import { canLookBack, changeLine, earlierPages, viewPage } from '@modules/story'
-import type { Change, EarlierPage, Page } from '@modules/story'
+import { canLookBack, earlierPages, viewPage } from '@modules/story'
+import type { EarlierPage, Page } from '@modules/story'
 import { keepLiveAtom } from './live'
-import { servicesAtom, storyAtom, timestamp } from './services'
+import { storyAtom, timestamp } from './services'
 import { settingsAtom } from './settings'
+import { markViewShownAtom } from './settling'
 
 export interface ReaderPage extends Page {
   /** New each time a page opens, even on the same scene. Actions on a page take it. */
@@ -19,9 +20,7 @@ export interface ReaderPage extends Page {
 /** The playthrough that Reader and Stats show: the live one, or an ended save being viewed. */
 export const playthroughAtom = atom<Playthrough | null>(null)
 export const pageKeyAtom = atom(0)
-export const shownAtAtom = atom(-Infinity)
 
-const changesAtom = atom<Change[]>([])
 const showLockedAtom = atom((get) => get(settingsAtom).showLocked)
 
 export const pageAtom = atom((get): ReaderPage | null => {
@@ -32,7 +31,7 @@ export const pageAtom = atom((get): ReaderPage | null => {
   return {
     ...page,
     key: get(pageKeyAtom),
-    changeLine: changeLine(get(changesAtom)),
+    changeLine: playthrough.changeLine ?? '',
     // An update can shorten the scene.
     startParagraph: Math.max(0, Math.min(paragraph, page.paragraphs.length - 1)),
     canLookBack: canLookBack(playthrough),
@@ -45,24 +44,15 @@ export const earlierPagesAtom = atom((get): EarlierPage[] => {
   return playthrough ? earlierPages(get(storyAtom), playthrough) : []
 })
 
-/** Set this once the page is drawn, so that a slow draw does not use up its settling time. */
-export const pageShownAtom = atom(null, (get, set): void => {
-  set(shownAtAtom, get(servicesAtom).clock.now())
+export const showAtom = atom(null, (_get, set, playthrough: Playthrough | null): void => {
+  set(playthroughAtom, playthrough)
+  set(pageKeyAtom, (key) => key + 1)
+  set(markViewShownAtom)
 })
 
-export const showAtom = atom(
-  null,
-  (_get, set, playthrough: Playthrough | null, changes: Change[] = []): void => {
-    set(playthroughAtom, playthrough)
-    set(changesAtom, changes)
-    set(pageKeyAtom, (key) => key + 1)
-    set(pageShownAtom)
-  }
-)
-
 /** Shows a playthrough at once, and makes it the autosave in the background. */
-export const playAtom = atom(null, (get, set, from: Playthrough, changes: Change[] = []): void => {
+export const playAtom = atom(null, (get, set, from: Playthrough): void => {
   const playthrough: Playthrough = { ...from, slot: 'auto', slotLabel: '', savedAt: timestamp(get) }
   set(keepLiveAtom, playthrough)
-  set(showAtom, playthrough, changes)
+  set(showAtom, playthrough)
 })

@@ -1,8 +1,7 @@
 import { atom } from 'jotai/vanilla'
 import type { ManualSlot, Playthrough } from '@modules/saves'
 import type { SaveEntry } from './saveEntry'
-import { servicesAtom } from './services'
-import { isSettling } from './settling'
+import { isSettling, markViewShownAtom } from './settling'
 
 /**
  * What an action must know before it goes on. Every question takes `cancel`, and all but
@@ -23,7 +22,6 @@ export type Answer = 'confirm' | 'keep' | 'cancel' | ManualSlot
 
 interface Asked {
   question: Question
-  at: number
   resolve(answer: Answer): void
 }
 
@@ -32,17 +30,17 @@ const askedAtom = atom<Asked | null>(null)
 /** The one question on show. The action that asked it waits for `answerAtom`. */
 export const questionAtom = atom((get) => get(askedAtom)?.question ?? null)
 
-export const askAtom = atom(null, (get, set, question: Question): Promise<Answer> => {
-  const at = get(servicesAtom).clock.now()
-  return new Promise((resolve) => set(askedAtom, { question, at, resolve }))
+export const askAtom = atom(null, (_get, set, question: Question): Promise<Answer> => {
+  set(markViewShownAtom)
+  return new Promise((resolve) => set(askedAtom, { question, resolve }))
 })
 
 /** An answer to a question that has already gone does nothing. */
 export const answerAtom = atom(null, (get, set, question: Question, answer: Answer): void => {
   const asked = get(askedAtom)
   if (asked?.question !== question) return
-  // A question opens under the finger that raised it, so a double tap could confirm it unread.
-  if (answer === 'confirm' && isSettling(get, asked.at)) return
+  // A question opens under the finger that raised it, so a double tap could answer it unread.
+  if (answer !== 'cancel' && isSettling(get)) return
   set(askedAtom, null)
   asked.resolve(answer)
 })

@@ -14,6 +14,7 @@ export const restartChapterAtom = exclusiveAction(async (get, set): Promise<Outc
   const consent = await set(consentAtom, { kind: 'restartChapter', unsaved })
   if (!consent.done) return consent
 
-  set(playAtom, { ...restartChapter(get(storyAtom), playthrough), paragraph: undefined })
+  const restarted = restartChapter(get(storyAtom), playthrough)
+  set(playAtom, { ...restarted, paragraph: undefined, changeLine: undefined })
   return { done: true, notice: 'chapterRestarted' }
 })

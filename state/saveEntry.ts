@@ -22,12 +22,10 @@ export function toEntry<S extends Slot>(
   return {
     slot,
     state: 'ready',
-    playthrough: restarted ? { ...update.journey, paragraph: undefined } : update.journey,
+    playthrough: restarted
+      ? { ...update.journey, paragraph: undefined, changeLine: undefined }
+      : update.journey,
     chapter: requireChapter(story, update.journey.chapterId),
     restarted,
   }
-}
-
-export function unfinishedIn(entry: SaveEntry): Playthrough | null {
-  return entry.state === 'ready' && entry.playthrough.status === 'active' ? entry.playthrough : null
 }

@@ -1,7 +1,8 @@
 import { atom } from 'jotai/vanilla'
 import { MANUAL_SLOTS, type ManualSlot, type Slot, type StoredSaves } from '@modules/saves'
+import { recordEndingAtom } from './endings'
 import { liveAtom } from './live'
-import { toEntry, unfinishedIn, type SaveEntry } from './saveEntry'
+import { toEntry, type SaveEntry } from './saveEntry'
 import { servicesAtom, storyAtom } from './services'
 import { storageAtom } from './writes'
 
@@ -18,7 +19,10 @@ export const autosaveAtom = atom((get): SaveEntry<'auto'> => {
   return toEntry(get(storyAtom), 'auto', get(storedSavesAtom).auto ?? { state: 'empty' })
 })
 
-export const canContinueAtom = atom((get) => unfinishedIn(get(autosaveAtom)) !== null)
+export const canContinueAtom = atom((get) => {
+  const autosave = get(autosaveAtom)
+  return autosave.state === 'ready' && autosave.playthrough.status === 'active'
+})
 
 /** Lists none until `refreshSavesAtom` has read them, so a full slot never shows as empty. */
 export const manualSavesAtom = atom((get): SaveEntry<ManualSlot>[] =>
@@ -34,9 +38,19 @@ export const saveListAtom = atom((get): SaveEntry[] => {
   return autosave.state === 'empty' ? get(manualSavesAtom) : [autosave, ...get(manualSavesAtom)]
 })
 
+/** Adds the ending of each save read so far to the endings found, if it is missing there. */
+export const recordSavedEndingsAtom = atom(null, (get, set): void => {
+  for (const entry of get(saveListAtom)) {
+    if (entry.state === 'ready') set(recordEndingAtom, entry.playthrough.endingTitle)
+  }
+})
+
 export const refreshSavesAtom = atom(null, (get, set): Promise<void> => {
   const { saves } = get(servicesAtom)
-  return get(storageAtom).inTurn(async () => set(noteStoredAtom, await saves.list()))
+  return get(storageAtom).inTurn(async () => {
+    set(noteStoredAtom, await saves.list())
+    set(recordSavedEndingsAtom)
+  })
 })
 
 const readEntryAtom = atom(null, (get, set, slot: Slot): Promise<SaveEntry> => {

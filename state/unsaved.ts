@@ -2,19 +2,18 @@ import { atom } from 'jotai/vanilla'
 import { isSameProgress, type Playthrough, type Slot } from '@modules/saves'
 import type { Outcome } from './outcome'
 import { askAtom, type Question } from './questions'
-import { unfinishedIn } from './saveEntry'
 import { autosaveAtom, manualSavesAtom, refreshSavesAtom } from './saveList'
 import { keepInSlotAtom } from './saving'
 
-/** The autosave's playthrough, if it is unfinished and no slot's file holds it right now. */
+/** The autosave's playthrough, ended or not, if no slot's file holds it right now. */
 export const findUnsavedAtom = atom(null, async (get, set): Promise<Playthrough | null> => {
   await set(refreshSavesAtom)
-  const unfinished = unfinishedIn(get(autosaveAtom))
-  if (!unfinished) return null
+  const autosave = get(autosaveAtom)
+  if (autosave.state !== 'ready') return null
   const isKept = get(manualSavesAtom).some(
-    (entry) => entry.state === 'ready' && isSameProgress(entry.playthrough, unfinished)
+    (entry) => entry.state === 'ready' && isSameProgress(entry.playthrough, autosave.playthrough)
   )
-  return isKept ? null : unfinished
+  return isKept ? null : autosave.playthrough
 })
 
 /** `done` once the reader has confirmed, or the unsaved progress is safely in a slot. */

@@ -21,7 +21,7 @@ function wordingOf(question: Exclude<Question, { kind: 'pickSlot' }>): Wording {
   switch (question.kind) {
     case 'newGame':
     case 'load':
-      return { ...QUESTIONS[question.kind], message: QUESTIONS.unsaved(question.unsaved.name) }
+      return { ...QUESTIONS[question.kind], message: QUESTIONS.unsaved(question.unsaved) }
     case 'replaceAutosave':
       return { ...QUESTIONS.replaceAutosave, message: QUESTIONS.unopened[question.state] }
     default:

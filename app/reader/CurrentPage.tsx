@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native'
 import { useSetAtom } from 'jotai'
-import { useLayoutEffect, useRef, type ReactElement } from 'react'
-import { markParagraphAtom, pageShownAtom, type ReaderPage } from '@state/index'
+import { useRef, type ReactElement } from 'react'
+import { useMarkViewShown } from '@hooks/doubleTap'
+import { markParagraphAtom, type ReaderPage } from '@state/index'
 import { Choices } from './Choices'
 import { EndCard } from './EndCard'
 import { PageView } from './PageView'
@@ -14,12 +14,9 @@ interface CurrentPageProps {
 }
 
 export function CurrentPage({ page }: CurrentPageProps): ReactElement {
-  const pageShown = useSetAtom(pageShownAtom)
   const markParagraph = useSetAtom(markParagraphAtom)
   const resting = useRef<ReturnType<typeof setTimeout>>(undefined)
-  // Also on coming back to the page, so that a double tap on Back or Read On chooses nothing.
-  const inFront = useIsFocused()
-  useLayoutEffect(() => pageShown(), [pageShown, inFront])
+  useMarkViewShown()
 
   function markAtRest(paragraph: number): void {
     clearTimeout(resting.current)

@@ -5,7 +5,7 @@ import { Prose } from '@components/Prose'
 import { ScrollColumn } from '@components/ScrollColumn'
 import { GUTTER } from '@constants/layout'
 import { getParagraphSpacing } from '@constants/typography'
-import { moveFocus } from '@hooks/focus'
+import { focusScreenStart } from '@hooks/focus'
 import { useAppearance } from '@hooks/useAppearance'
 import type { Page } from '@modules/story'
 import { PageLead } from './PageLead'
@@ -47,7 +47,7 @@ export function PageView({
   useFocusEffect(
     useCallback(() => {
       const top = reading.current === 0 ? lead.current : null
-      return moveFocus({ current: top ?? paragraphs.current[reading.current] })
+      return focusScreenStart({ current: top ?? paragraphs.current[reading.current] })
     }, [])
   )
 

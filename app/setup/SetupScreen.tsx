@@ -1,16 +1,17 @@
 import { useRef, useState, type ReactElement } from 'react'
-import { Keyboard, type TextInput } from 'react-native'
+import { Keyboard, type Text, type TextInput } from 'react-native'
 import { SETUP } from '@assets/copy/setup'
 import { AppText } from '@components/AppText'
 import { Button } from '@components/Button'
+import { FormColumn } from '@components/FormColumn'
 import { Header } from '@components/Header'
 import { OptionGroup } from '@components/OptionGroup'
 import { Screen } from '@components/Screen'
-import { ScrollColumn } from '@components/ScrollColumn'
 import { TextButton } from '@components/TextButton'
 import { TextField } from '@components/TextField'
+import { moveFocus } from '@hooks/focus'
 import { useAction } from '@hooks/useAction'
-import type { NameProblem } from '@modules/saves'
+import { checkName, type NameProblem } from '@modules/saves'
 import type { Gender, Orientation } from '@modules/story'
 import { beginAtom } from '@state/index'
 import { openReader, type ScreenProps } from '../routes'
@@ -18,10 +19,19 @@ import { openReader, type ScreenProps } from '../routes'
 export function SetupScreen({ navigation }: ScreenProps<'Setup'>): ReactElement {
   const begin = useAction(beginAtom, () => openReader(navigation))
   const field = useRef<TextInput>(null)
+  const genderHeading = useRef<Text>(null)
   const [name, setName] = useState('')
   const [gender, setGender] = useState<Gender>('nonbinary')
   const [orientation, setOrientation] = useState<Orientation>('bi')
   const [problem, setProblem] = useState<NameProblem>()
+
+  /** The return key does not begin the game, because gender and orientation follow the name. */
+  function submitName(): void {
+    const result = checkName(name)
+    if (!result.ok) return setProblem(result.problem)
+    Keyboard.dismiss()
+    moveFocus(genderHeading)
+  }
 
   async function submit(): Promise<void> {
     Keyboard.dismiss()
@@ -35,7 +45,7 @@ export function SetupScreen({ navigation }: ScreenProps<'Setup'>): ReactElement 
       header={<Header title={SETUP.title} />}
       bar={<Button main label={SETUP.begin} onPress={submit} />}
     >
-      <ScrollColumn>
+      <FormColumn>
         <AppText variant="display" color="red" centered>
           {SETUP.question}
         </AppText>
@@ -47,11 +57,14 @@ export function SetupScreen({ navigation }: ScreenProps<'Setup'>): ReactElement 
           value={name}
           onChangeText={setName}
           onChange={() => setProblem(undefined)}
+          onSubmitEditing={submitName}
+          returnKeyType="next"
           autoCapitalize="words"
           autoComplete="off"
         />
         <OptionGroup
           title={SETUP.gender}
+          titleRef={genderHeading}
           labels={SETUP.genders}
           note={SETUP.pronouns(gender)}
           value={gender}
@@ -65,7 +78,7 @@ export function SetupScreen({ navigation }: ScreenProps<'Setup'>): ReactElement 
           onChange={setOrientation}
         />
         <TextButton label={SETUP.warnings} onPress={() => navigation.navigate('About')} />
-      </ScrollColumn>
+      </FormColumn>
     </Screen>
   )
 }

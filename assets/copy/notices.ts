@@ -12,7 +12,10 @@ export const NOTICES: Record<Notice, string> = {
   saveFailed: 'Couldn’t save to that slot. Free some storage and try again.',
   renameFailed: 'Couldn’t rename that save. Free some storage and try again.',
   deleteFailed: 'Couldn’t delete that save. Try again.',
-  settingsUnreadable: 'Your settings couldn’t be read, so the usual ones are in use for now.',
+  settingsDamaged: 'Your settings were damaged and have been reset. Choose them again in Settings.',
+  settingsUnreadable:
+    'Your settings couldn’t be read, so the usual ones are in use. Reopen the app to try again.',
+  settingsNewer: 'Your settings are from a newer version. Update Ground Rent to use them.',
   damaged: UNOPENABLE.damaged.detail,
   unreadable: 'That save couldn’t be read, and has been left as it is. Try again in a moment.',
   newer: UNOPENABLE.newer.detail,

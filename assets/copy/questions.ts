@@ -1,7 +1,9 @@
+import type { Playthrough } from '@modules/saves'
+
 export const QUESTIONS = {
   keep: 'Save to Slot First',
-  unsaved: (name: string): string =>
-    `${name}’s latest progress is only in the autosave, which this will replace.`,
+  unsaved: ({ name, status }: Playthrough): string =>
+    `${name}’s ${status === 'ended' ? 'finished story' : 'latest progress'} is only in the autosave, which this will replace.`,
   newGame: { title: 'Start a new game?', confirm: 'Begin Without Saving' },
   load: { title: 'Load this save?', confirm: 'Load Without Saving' },
   restartChapter: {

@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react'
 import { Pressable, StyleSheet, View, type Text } from 'react-native'
 import { COMMON } from '@assets/copy/common'
+import { useMarkViewShown, useTapGuard } from '@hooks/doubleTap'
 import { moveFocus } from '@hooks/focus'
 import { AppText } from '../AppText'
 import { Panel } from '../Panel'
@@ -27,6 +28,8 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const heading = useRef<Text>(null)
+  const guardTap = useTapGuard()
+  useMarkViewShown(title)
   useEffect(() => (takesFocus ? moveFocus(heading) : undefined), [title, takesFocus])
   return (
     <>
@@ -34,7 +37,7 @@ export function Dialog({
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
+          onPress={() => guardTap(onClose)}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -2,9 +2,9 @@ import { useSetAtom } from 'jotai'
 import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react'
 import { Modal, StyleSheet } from 'react-native'
 import { useTheme } from '@hooks/useTheme'
-import { pageShownAtom } from '@state/index'
+import { markViewShownAtom } from '@state/index'
 import { ClearArea } from '../ClearArea'
-import { ScrollColumn } from '../ScrollColumn'
+import { FormColumn } from '../FormColumn'
 import { borrowFocus } from './opener'
 
 export const DIALOG_TITLE_ID = 'dialog-title'
@@ -18,10 +18,10 @@ interface DialogModalProps {
 /** Dialogs take turns inside this one Modal: iOS cannot present one while it dismisses another. */
 export function DialogModal({ onClose, children }: DialogModalProps): ReactElement {
   const theme = useTheme()
-  const pageShown = useSetAtom(pageShownAtom)
+  const markViewShown = useSetAtom(markViewShownAtom)
   useEffect(() => borrowFocus(), [])
-  // A double tap that closes the dialog must not land on a choice beneath it.
-  useLayoutEffect(() => () => pageShown(), [pageShown])
+  // A double tap that closes the dialog must not land on a control beneath it.
+  useLayoutEffect(() => () => markViewShown(), [markViewShown])
   return (
     <Modal
       transparent
@@ -32,13 +32,13 @@ export function DialogModal({ onClose, children }: DialogModalProps): ReactEleme
       onRequestClose={onClose}
     >
       <ClearArea color={theme.scrim}>
-        <ScrollColumn
+        <FormColumn
           tabIndex={undefined}
           onAccessibilityEscape={onClose}
           contentContainerStyle={styles.column}
         >
           {children}
-        </ScrollColumn>
+        </FormColumn>
       </ClearArea>
     </Modal>
   )

@@ -17,6 +17,8 @@ export interface Playthrough extends Journey {
   savedAt: string
   /** The paragraph where the reader stopped, counted from 0. Absent at the top of a page. */
   paragraph?: number
+  /** What the choice that led to this scene changed. Absent if it changed nothing. */
+  changeLine?: string
 }
 
 const key = v.pipe(v.string(), v.nonEmpty())
@@ -61,6 +63,7 @@ export const playthroughSchema: v.GenericSchema<unknown, Playthrough> = v.pipe(
     createdAt: timestamp,
     savedAt: timestamp,
     paragraph: v.fallback(v.optional(index), () => undefined),
+    changeLine: v.fallback(v.optional(v.string()), () => undefined),
   }),
   v.check(({ status, endingTitle }) => (status === 'ended') === (endingTitle !== undefined))
 )

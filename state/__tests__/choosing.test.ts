@@ -77,7 +77,7 @@ describe.each([true, false])('a double tap, with confirming %s', (confirmChoice)
   it('does nothing on a page that was slow to draw', async () => {
     const { tap, set, page, clock, turns } = await afterFirstTap()
     clock.time += 2000
-    set(state.pageShownAtom)
+    set(state.markViewShownAtom)
     tap(page().key)
     expect(turns()).toBe(1)
   })

@@ -109,3 +109,18 @@ describe('after a failed read at launch', () => {
     expect(app.disk.get('endings.json')).toBe(fileText(['Dark', 'Dawn']))
   })
 })
+
+it('reports a damaged settings file at one launch only', async () => {
+  const app = install(new Map([['settings.json', '{']]))
+  expect(await app.set(state.launchAtom)).toBe('settingsDamaged')
+  await app.idle()
+  expect(await install(app.disk).set(state.launchAtom)).toBeUndefined()
+})
+
+it('reports a newer settings file and does not modify it', async () => {
+  const newerSettings = fileText({ font: 'sans' }, 2)
+  const app = install(new Map([['settings.json', newerSettings]]))
+  expect(await app.set(state.launchAtom)).toBe('settingsNewer')
+  await app.idle()
+  expect(app.disk.get('settings.json')).toBe(newerSettings)
+})

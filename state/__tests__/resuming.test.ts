@@ -1,5 +1,12 @@
 import * as state from '..'
-import { ROOK, TO_CELLAR, TO_DAWN, TO_STAIRS } from '../../test/saves/book'
+import {
+  fileText,
+  playthroughAfter,
+  ROOK,
+  TO_CELLAR,
+  TO_DAWN,
+  TO_STAIRS,
+} from '../../test/saves/book'
 import { launch, onDisk, reading, type App } from '../../test/saves/launch'
 
 async function continued({ disk, idle }: App) {
@@ -52,6 +59,27 @@ it('looks back over the same pages after a relaunch', async () => {
   expect(pages).toEqual(before.get(state.earlierPagesAtom))
 })
 
+describe('the change line', () => {
+  it('is restored by Continue', async () => {
+    const app = await reading('leave')
+    await app.answering([], state.continueAtom)
+    expect(app.page().changeLine).toBe('Gained: railroad flare')
+  })
+
+  it('is restored after a relaunch, on the first page of a chapter', async () => {
+    const app = await continued(await reading(...TO_CELLAR))
+    expect(app.page().changeLine).toBe('Food −20')
+  })
+
+  it('is restored from a slot', async () => {
+    const app = await reading('leave')
+    await app.answering(['m1'], state.saveToSlotAtom)
+    await app.play('descend')
+    await app.answering(['confirm'], state.loadAtom, 'm1')
+    expect(app.page().changeLine).toBe('Gained: railroad flare')
+  })
+})
+
 describe('the reading position', () => {
   it('comes back after a relaunch, and redraws nothing when it moves', async () => {
     const app = await reading()
@@ -59,6 +87,13 @@ describe('the reading position', () => {
     app.set(state.markParagraphAtom, page.key, 2)
     expect(app.page()).toBe(page)
     expect((await continued(app)).page().startParagraph).toBe(2)
+  })
+
+  it('is where the page reopens when the views remount', async () => {
+    const app = await reading()
+    app.set(state.markParagraphAtom, app.page().key, 2)
+    app.set(state.prepareRemountAtom)
+    expect(app.page().startParagraph).toBe(2)
   })
 
   it('is the top of the next page, even if the old page reports late', async () => {
@@ -85,11 +120,32 @@ describe('endings found', () => {
   it('counts each once, and survives deleting every save', async () => {
     const app = await reading(...TO_DAWN)
     expect(app.get(state.canContinueAtom)).toBe(false)
-    await app.answering([], state.beginAtom, ROOK)
+    await app.answering(['confirm'], state.beginAtom, ROOK)
     await app.play(...TO_DAWN)
     await app.answering(['confirm'], state.deleteSaveAtom, 'auto')
     expect([...app.disk.keys()]).toEqual(['endings.json'])
     expect((await launch(app.disk)).get(state.endingsFoundAtom)).toEqual({ found: 1, total: 2 })
+  })
+
+  it('rebuilds a damaged endings file from the slots at launch', async () => {
+    const disk = new Map([
+      ['m1.json', fileText(playthroughAfter(TO_DAWN))],
+      ['endings.json', '{'],
+    ])
+    await launch(disk)
+    expect(disk.get('endings.json')).toBe(fileText(['Dawn']))
+  })
+
+  it('counts a slot’s ending when the slots are listed', async () => {
+    const app = await launch(new Map([['m1.json', fileText(playthroughAfter(TO_DAWN))]]))
+    await app.rows()
+    expect(app.get(state.endingsFoundAtom).found).toBe(1)
+  })
+
+  it('counts a slot’s ending when the slot is opened', async () => {
+    const app = await launch(new Map([['m1.json', fileText(playthroughAfter(TO_DAWN))]]))
+    await app.answering([], state.loadAtom, 'm1')
+    expect(app.get(state.endingsFoundAtom).found).toBe(1)
   })
 
   it('takes in an ending that was saved just before a quit', async () => {

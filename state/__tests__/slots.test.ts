@@ -36,6 +36,7 @@ it('does not let a double tap on a full slot confirm the overwrite', async () =>
   void set(state.saveToSlotAtom)
   await settle()
   const list = get(state.questionAtom)!
+  clock.time += state.SETTLE_MS
   set(state.answerAtom, list, 'm1')
   await settle()
   set(state.answerAtom, list, 'm1')

@@ -81,8 +81,17 @@ describe.each(['newGame', 'load'])('%s', (kind) => {
     expect(await app.answering([], ...call)).toMatchObject({ done: true, asked: [] })
   })
 
-  it('asks nothing when the autosave has ended', async () => {
+  it('offers to keep an ended autosave that is in no slot', async () => {
     const app = await reading(...TO_DAWN)
+    app.disk.set('m1.json', OTHER_GAME)
+    const { asked } = await app.answering(['keep', 'm2'], ...call)
+    expect(asked).toEqual([kind, 'pickSlot'])
+    expect(await onDisk(app.disk, 'm2')).toMatchObject({ endingTitle: 'Dawn' })
+  })
+
+  it('asks nothing when the ended autosave is in a slot', async () => {
+    const app = await reading(...TO_DAWN)
+    await app.answering(['m2'], state.saveToSlotAtom)
     app.disk.set('m1.json', OTHER_GAME)
     expect(await app.answering([], ...call)).toMatchObject({ done: true, asked: [] })
   })

@@ -32,6 +32,12 @@ export async function launch(disk: Disk = new Map(), story = smallStory()) {
       screen.unmount()
       return launch(disk, installed)
     },
+    /** Android's activity recreation: the views remount in the same JavaScript runtime. */
+    async recreateActivity() {
+      screen.unmount()
+      render(<Root services={services} />)
+      await settle()
+    },
     async stored(slot: Slot) {
       const save = await createStores(memoryFiles(disk)).saves.read(slot)
       return save.state === 'ok' ? save.value : undefined

@@ -23,6 +23,13 @@ export function createAppDriver(page: Page, advanceClock: () => Promise<void>) {
       }, entries)
     },
 
+    failStorageWrites: () =>
+      page.evaluate(() => {
+        Storage.prototype.setItem = () => {
+          throw new Error('The disk is full.')
+        }
+      }),
+
     async open(device: Device = {}) {
       await app.seedStorage(device)
       await page.goto('/')
@@ -40,6 +47,13 @@ export function createAppDriver(page: Page, advanceClock: () => Promise<void>) {
         await app.pause()
         await button.click()
       }
+    },
+
+    async selectOption(name: string) {
+      const radio = page.getByRole('radio', { name })
+      await radio.waitFor()
+      await app.pause()
+      await radio.click()
     },
 
     async begin() {

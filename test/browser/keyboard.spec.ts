@@ -59,7 +59,45 @@ test('a dialog holds focus, and Escape gives it back', async ({ app, page }) => 
   await page.keyboard.press('Escape')
   await expect(app.button('Menu')).toBeFocused()
 
+  await app.pause()
   await page.keyboard.press('Enter')
   await tabTo(app, app.button('Settings'), 'Enter')
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeFocused()
+})
+
+test('Restart Chapter focuses the start of the new page', async ({ app, page }) => {
+  await app.resume({ saves: { auto: routeTo()[1].save } })
+  await app.tap('Menu', 'Restart Chapter', 'Restart')
+  await expect(page.getByRole('dialog')).toHaveCount(0)
+  await expect(page.getByText('Chapter 1')).toBeFocused()
+})
+
+test('deleting a save focuses the heading of Saves', async ({ app, page }) => {
+  await app.open({ saves: { m1: routeTo()[1].save } })
+  await app.tap('Saves', 'Options for Slot 1', 'Delete', 'Delete')
+  await expect(page.getByRole('heading', { name: 'Saves' })).toBeFocused()
+})
+
+test('Enter on an invalid label keeps focus in the field', async ({ app, page }) => {
+  await app.open({ saves: { m1: routeTo()[1].save } })
+  await app.tap('Saves', 'Options for Slot 1', 'Rename')
+  await page.getByRole('textbox').press('Enter')
+  await expect(page.getByText('Enter a label.')).toBeVisible()
+  await expect(page.getByRole('textbox')).toBeFocused()
+})
+
+test('Enter on an invalid name keeps focus in the field', async ({ app, page }) => {
+  await app.open()
+  await app.tap('New Game')
+  await page.getByRole('textbox').press('Enter')
+  await expect(page.getByText('Enter a name to begin.')).toBeVisible()
+  await expect(page.getByRole('textbox')).toBeFocused()
+})
+
+test('Enter on a valid name moves focus to Gender', async ({ app, page }) => {
+  await app.open()
+  await app.tap('New Game')
+  await page.getByRole('textbox').fill(READER.name)
+  await page.keyboard.press('Enter')
+  await expect(page.getByRole('heading', { name: 'Gender' })).toBeFocused()
 })

@@ -47,7 +47,7 @@ test('the paragraph stays in view through other screens and any reflow', async (
     await expectSamePlace()
   }
   await app.tap('Menu', 'Settings')
-  await page.getByRole('radio', { name: 'Dyslexia-friendly' }).click()
+  await app.selectOption('Dyslexia-friendly')
   await app.tap('Back')
   await expectSamePlace()
   await page.setViewportSize({ width: 800, height: 390 })

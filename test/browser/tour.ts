@@ -94,11 +94,7 @@ export async function tour(
   await see('home-error', 'Your autosave can’t be opened')
   await app.begin()
   await see('dialog-replace', 'Replace the autosave?')
-  await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new Error('The disk is full.')
-    }
-  })
+  await app.failStorageWrites()
   await tap('Replace')
   await see('reader-disk-full', 'Your place isn’t being saved')
 

@@ -30,7 +30,7 @@ export const hasEnded = ({ path }: Save) => ['open', 'stay'].includes(path.at(-1
 
 function unsavedIn(slots: Slots) {
   const { auto } = slots
-  if (!auto || hasEnded(auto)) return undefined
+  if (!auto) return undefined
   const copies = MANUAL_SLOTS.map((slot) => `${slots[slot]?.name} ${slots[slot]?.path}`)
   return copies.includes(`${auto.name} ${auto.path}`) ? undefined : auto
 }
