@@ -13,13 +13,23 @@ export type MarkupNode =
   | { kind: 'italic' | 'break'; offset: number }
   | { kind: 'if'; branches: Branch[]; offset: number }
 
-export class MarkupError extends Error {
-  offset: number
+export interface MarkupHandlers {
+  readCondition: (text: string, offset: number) => Condition
+  /** If this returns, parsing recovers and continues, so that one error hides no other. */
+  reportError: (offset: number, message: string) => void
+}
 
-  constructor(message: string, offset: number) {
-    super(message)
-    this.offset = offset
-  }
+const STRICT_HANDLERS: MarkupHandlers = {
+  readCondition: (text) => parseCondition(text),
+  reportError: (offset, message) => {
+    throw new SyntaxError(`Invalid markup at offset ${offset}: ${message}`)
+  },
+}
+
+interface OpenBlock {
+  branches: Branch[]
+  /** The list that contains the block's own node. */
+  outer: MarkupNode[]
 }
 
 export const TAG = /\[(?:(?:else )?if\b[^[\]]*|else|\/if)\]/
@@ -34,12 +44,19 @@ function isPlainProse(source: string): boolean {
   return !MARK_STARTS.some((start) => source.includes(start))
 }
 
+/** Ends an unclosed block at the next paragraph or `[if]`, where its `[/if]` most likely belongs. */
+function recoverUnclosedBlock({ branches, outer }: OpenBlock): void {
+  const { nodes } = branches[branches.length - 1]
+  const endIndex = nodes.findIndex(({ kind }) => kind === 'break' || kind === 'if')
+  if (endIndex >= 0) outer.push(...nodes.splice(endIndex))
+}
+
 export function parseMarkup(
   source: string,
-  readCondition: (text: string, offset: number) => Condition = (text) => parseCondition(text)
+  { readCondition, reportError }: MarkupHandlers = STRICT_HANDLERS
 ): MarkupNode[] {
   if (source && isPlainProse(source)) return [{ kind: 'text', text: source, offset: 0 }]
-  const open: { branches: Branch[]; outer: MarkupNode[] }[] = []
+  const open: OpenBlock[] = []
   let nodes: MarkupNode[] = []
   let offset = 0
 
@@ -50,22 +67,21 @@ export function parseMarkup(
       open.push({ branches, outer: nodes })
     }
     const block = open[open.length - 1]
-    if (!block) throw new MarkupError(`${tag} has no [if] before it. Add one or remove it.`, offset)
-    if (tag === '[/if]') {
+    const hasCondition = tag !== '[else]' && tag !== '[/if]'
+    const condition = hasCondition
+      ? readCondition(tag.slice(tag.indexOf('if') + 2, -1), offset)
+      : undefined
+    if (!block) {
+      reportError(offset, `${tag} has no [if] before it. Add one or remove it.`)
+    } else if (tag === '[/if]') {
       open.pop()
       nodes = block.outer
-      return
+    } else if (block.branches.some((branch) => !branch.condition)) {
+      reportError(offset, `${tag} follows an [else]. Close that block with [/if] first.`)
+    } else {
+      nodes = []
+      block.branches.push({ condition, nodes, offset })
     }
-    if (block.branches.some((branch) => !branch.condition)) {
-      throw new MarkupError(`${tag} follows an [else]. Close that block with [/if] first.`, offset)
-    }
-    const test = tag.slice(tag.indexOf('if') + 2, -1)
-    nodes = []
-    block.branches.push({
-      condition: tag === '[else]' ? undefined : readCondition(test, offset),
-      nodes,
-      offset,
-    })
   }
 
   // Splitting on a captured pattern leaves prose at the even places and marks at the odd ones.
@@ -79,9 +95,10 @@ export function parseMarkup(
     offset += piece.length
   })
 
-  const unclosed = open.pop()
-  if (unclosed) {
-    throw new MarkupError('This [if] is never closed. Add [/if].', unclosed.branches[0].offset)
+  for (const block of open.reverse()) {
+    reportError(block.branches[0].offset, 'This [if] is never closed. Add [/if].')
+    recoverUnclosedBlock(block)
+    nodes = block.outer
   }
   return nodes
 }

@@ -25,6 +25,8 @@ export interface BookText {
   paragraphs: string[]
   passages: Passage[]
   words: number
+  /** When it renders nothing. Absent if it always renders something. */
+  blankWhen?: Condition
 }
 
 export interface BookChoice {

@@ -4,6 +4,7 @@ import { checkEndings } from './checks/endings'
 import { loadBook, count, describeSize, runCommand, SOURCE_OPTION } from './cli'
 import { sizeOf } from './measure'
 import { readByEndingOrFault, ROUTES_FILE } from './play/routes'
+import { BUILD_USAGE } from './usage'
 
 runCommand(() => {
   const { source, out } = parseArgs({
@@ -16,4 +17,4 @@ runCommand(() => {
   writeBundle(book, out)
   const size = describeSize(sizeOf(book, [...book.scenes.values()]))
   console.log(`Built ${size}, ${count(book.story.endingTitles.length, 'ending')} into ${out}.`)
-})
+}, BUILD_USAGE)

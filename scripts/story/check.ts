@@ -13,6 +13,7 @@ import { spread } from './collections'
 import { compileBook } from './compile'
 import { sampleWays, sizeOf } from './measure'
 import { readSourceFiles } from './source/files'
+import { CHECK_USAGE } from './usage'
 
 runCommand(() => {
   const { values, positionals } = parseArgs({ options: SOURCE_OPTION, allowPositionals: true })
@@ -48,4 +49,4 @@ runCommand(() => {
     found.filter((fault) => !fault.looseEnd)
   )
   console.log('No faults.')
-})
+}, CHECK_USAGE)

@@ -1,4 +1,5 @@
 import path from 'node:path'
+import { parseArgs } from 'node:util'
 import type { Book, Fault, Place } from './book'
 import { compileBook } from './compile'
 import type { Size } from './measure'
@@ -10,11 +11,18 @@ export const SEED_OPTION = { seed: { type: 'string', default: '1' } } as const
 /** Something for the writer to mend, shown without a stack trace. */
 export class CommandError extends Error {}
 
-export function runCommand(command: () => void): void {
+function isHelpRequested(): boolean {
+  const options = { help: { type: 'boolean', short: 'h' } } as const
+  return parseArgs({ options, strict: false }).values.help === true
+}
+
+/** With `--help` or `-h`, prints `usage` and does not run `command`. */
+export function runCommand(command: () => void, usage?: string): void {
   // A reader such as `head` may close the pipe early.
   process.stdout.on('error', () => process.exit())
   try {
-    command()
+    if (usage && isHelpRequested()) console.log(usage)
+    else command()
   } catch (error) {
     // Node gives a code to bad arguments and to files that it cannot read.
     if (!(error instanceof CommandError || (error instanceof Error && 'code' in error))) throw error

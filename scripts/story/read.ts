@@ -17,6 +17,7 @@ import { chartBook } from './search/chart'
 import { describeObstacle } from './search/findRoutes'
 import { endingStops, readPreference, type Preference } from './search/goal'
 import { pursueHard } from './search/pursue'
+import { READ_USAGE } from './usage'
 
 const OPTIONS = {
   ...SOURCE_OPTION,
@@ -94,4 +95,4 @@ runCommand(() => {
     const unmet = found.unmet.map(({ preference }) => preference.text).join(', ')
     throw new CommandError(`This is the closest playthrough found. It lacks: ${unmet}.`)
   }
-})
+}, READ_USAGE)

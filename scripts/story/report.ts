@@ -3,6 +3,7 @@ import { loadBook, runCommand, SEED_OPTION, SOURCE_OPTION, wholeNumber } from '.
 import { readByEnding, ROUTES_FILE } from './play/routes'
 import { surveyBook } from './survey'
 import { printReport } from './survey/print'
+import { REPORT_USAGE } from './usage'
 
 runCommand(() => {
   const { source, plays, seed } = parseArgs({
@@ -17,4 +18,4 @@ runCommand(() => {
     wholeNumber('seed', seed)
   )
   console.log(printReport(source, book, survey))
-})
+}, REPORT_USAGE)

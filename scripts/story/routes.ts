@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util'
+import { scenesWhere } from './book'
 import {
   count,
   loadBook,
@@ -10,6 +11,7 @@ import {
 } from './cli'
 import { HINTS_FILE, readByEnding, ROUTES_FILE, writeRoutes } from './play/routes'
 import { findRoutes } from './search/findRoutes'
+import { ROUTES_USAGE } from './usage'
 
 runCommand(() => {
   const { source, seed } = parseArgs({ options: { ...SOURCE_OPTION, ...SEED_OPTION } }).values
@@ -27,5 +29,7 @@ runCommand(() => {
   writeRoutes(source, routes)
   for (const [title, found] of routes) console.log(`${title}: ${count(found.length, 'route')}`)
   refuseFaults(source, faults)
+  const sceneCount = scenesWhere(book, (scene) => scene.isEnding).length
   console.log('Every reader can reach every ending.')
-})
+  console.log(`Every ending scene has a route (${count(sceneCount, 'scene')}).`)
+}, ROUTES_USAGE)

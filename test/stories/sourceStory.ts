@@ -1,3 +1,4 @@
+import { describeFaults } from '../../scripts/story/cli'
 import { compileBook } from '../../scripts/story/compile'
 
 export const DECLARATIONS = `
@@ -21,6 +22,10 @@ chapter one: Notice
 export function compileSource(text: string, otherFiles: Record<string, string> = {}) {
   const files = { 'chapter.txt': DECLARATIONS, 'a.txt': text, ...otherFiles }
   return compileBook(Object.entries(files).map(([path, source]) => ({ path, text: source })))
+}
+
+export function listFaults(text: string, otherFiles?: Record<string, string>) {
+  return describeFaults('', compileSource(text, otherFiles).faults)
 }
 
 export function sourceStory(text: string, otherFiles?: Record<string, string>) {

@@ -1,11 +1,7 @@
-import { compileSource, onePage } from '../../../test/stories/sourceStory'
-import { describeFaults } from '../cli'
-
-const faultsOf = (text: string, others?: Record<string, string>) =>
-  describeFaults('', compileSource(text, others).faults)
+import { listFaults, onePage } from '../../../test/stories/sourceStory'
 
 function expectFault(text: string, line: number, words: string, others?: Record<string, string>) {
-  const faults = faultsOf(text, others)
+  const faults = listFaults(text, others)
   expect(faults).toEqual([expect.stringContaining(words)])
   expect(faults[0]).toContain(`a.txt:${line}: `)
 }
@@ -50,7 +46,7 @@ it.each([
   ['flag late: Too late.', 'above the first scene'],
   ['Caf\uFFFD', 'not UTF-8'],
 ])('faults the prose %s', (prose, words) => {
-  const faults = faultsOf(onePage(prose)).filter((fault) => fault.startsWith('a.txt:2: '))
+  const faults = listFaults(onePage(prose)).filter((fault) => fault.startsWith('a.txt:2: '))
   expect(faults).toEqual([expect.stringContaining(words)])
 })
 
@@ -61,7 +57,7 @@ it.each([
   'Did {they} have it? {Does|Do} {they} know? The thing is {they} left.',
   '{they} [if gender=nonbinary]are[else]is[/if]',
 ])('accepts %s', (prose) => {
-  expect(faultsOf(onePage(prose))).toEqual([])
+  expect(listFaults(onePage(`Text. ${prose}`))).toEqual([])
 })
 
 it.each([
@@ -91,7 +87,7 @@ it.each([
   '- a: A. -> end\n  do: cash +5, cash -4',
   '- a: A. -> end\n  if: cash<=3\n- else b -> end\n  do: cash -4',
 ])('accepts the spending in %j', (choices) => {
-  expect(faultsOf(onePage('Text.', choices))).toEqual([])
+  expect(listFaults(onePage('Text.', choices))).toEqual([])
 })
 
 it.each([
@@ -142,7 +138,7 @@ describe('the shape of the book', () => {
   })
 
   it('has no empty chapter', () => {
-    const faults = faultsOf(onePage('Text.'), {
+    const faults = listFaults(onePage('Text.'), {
       'two/chapter.txt': 'chapter two: Two\n  number: 2\n  first: two-a',
     })
     expect(faults).toEqual([expect.stringContaining('chapter.txt:1: The first scene, "two-a"')])
@@ -153,11 +149,11 @@ describe('the shape of the book', () => {
   })
 
   it('rejects a condition on an item that no choice gains', () => {
-    expectFault(`item rope: rope\n${onePage('[if has rope]a[/if]')}`, 3, 'never gained')
+    expectFault(`item rope: rope\n${onePage('Text. [if has rope]a[/if]')}`, 3, 'never gained')
   })
 
   it('reports a duplicate at both places', () => {
-    const faults = faultsOf(`flag fed: Fed.\n${onePage('Text.', '- go: Go. -> end')}`, {
+    const faults = listFaults(`flag fed: Fed.\n${onePage('Text.', '- go: Go. -> end')}`, {
       'b.txt': 'flag fed: Also.\n## end\nText.\nending: End',
     })
     expect(faults).toEqual([

@@ -204,3 +204,16 @@ it('reports on the book', () => {
   expect(stdout).toContain('a.txt:1: fed')
   expect(stdout).toContain('a.txt:7: choice start/burn')
 })
+
+it.each([
+  ['build', '--out'],
+  ['check', '[paths]'],
+  ['routes', '--seed'],
+  ['read', '--prefer'],
+  ['report', '--plays'],
+])('prints the usage of story:%s for --help', (command, expectedOption) => {
+  const { status, stdout } = run(command, '--help')
+  expect(status).toBe(0)
+  expect(stdout).toContain(`Usage: npm run story:${command}`)
+  expect(stdout).toContain(expectedOption)
+})

@@ -147,9 +147,9 @@ describe('the survey', () => {
   it('finds decisions that decide nothing', () => {
     const source = onePage('Text.', '- stay: Stay. -> end\n  do: gain flare')
     expect(messages(emptyDecisions(sourceStory(source)))).toEqual(['start'])
-    expect(emptyDecisions(sourceStory(source.replace('Done.', '[if chose go]Gone.[/if]')))).toEqual(
-      []
-    )
+    expect(
+      emptyDecisions(sourceStory(source.replace('Done.', 'Done. [if chose go]Gone.[/if]')))
+    ).toEqual([])
     expect(emptyDecisions(sourceStory(source.replace('gain flare', 'nerve +1')))).toEqual([])
   })
 })

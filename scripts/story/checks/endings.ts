@@ -1,5 +1,6 @@
 import type { Identity } from '@modules/story'
-import { scenesWhere, type Book, type Fault } from '../book'
+import { scenesWhere, type Book, type BookScene, type Fault } from '../book'
+import { groupBy } from '../collections'
 import { replay, type ByEnding } from '../play/routes'
 import { READERS } from '../play/walk'
 
@@ -14,25 +15,56 @@ function adviceFor(book: Book, reader: Identity, route?: string): string {
   return `Its route now stops at "${last.id}". Mend any other faults, then run "npm run story:routes".`
 }
 
+/** The first of `routes` that ends at `sceneId` for at least one reader. */
+export function findRouteToScene(
+  book: Book,
+  routes: string[],
+  sceneId: string
+): string | undefined {
+  for (const reader of READERS) {
+    const match = routes.find((route) => replay(book, reader, route).last.id === sceneId)
+    if (match !== undefined) return match
+  }
+  return undefined
+}
+
+/** `endings` are the scenes that share `title`, and `routes` are those recorded for it. */
+function checkTitle(book: Book, title: string, endings: BookScene[], routes: string[]): Fault[] {
+  const faults: Fault[] = []
+  const failedReaders = READERS.filter(
+    (reader) => !routes.some((route) => replay(book, reader, route).last.endingTitle === title)
+  )
+  if (failedReaders.length > 0) {
+    const advice = adviceFor(book, failedReaders[0], routes[0])
+    faults.push({
+      ...endings[0].place,
+      message: `No recorded playthrough reaches the ending "${title}" for ${describeReaders(failedReaders)}. ${advice}`,
+    })
+  }
+  // In both cases the result for the title is also the result for each of its scenes.
+  if (endings.length === 1 || failedReaders.length === READERS.length) return faults
+
+  for (const ending of endings) {
+    if (findRouteToScene(book, routes, ending.scene.id) !== undefined) continue
+    faults.push({
+      ...ending.place,
+      message: `No recorded playthrough reaches "${ending.scene.id}", a scene of the ending "${title}". Run "npm run story:routes".`,
+    })
+  }
+  return faults
+}
+
 /**
- * An ending is reachable only if a playthrough arrives there, for every gender and orientation.
+ * Each ending title needs a playthrough for every reader, and each ending scene for at least one.
  * A book with other faults is played as far as it goes, unless it has no first scene.
  */
 export function checkEndings(book: Book, routes: ByEnding): Fault[] {
   if (!book.scenes.has(book.story.firstSceneId)) return []
-  return book.story.endingTitles.flatMap((title) => {
-    const recorded = routes.get(title) ?? []
-    const stranded = READERS.filter(
-      (reader) => !recorded.some((route) => replay(book, reader, route).last.endingTitle === title)
-    )
-    if (stranded.length === 0) return []
-    const [ending] = scenesWhere(book, (scene) => scene.endingTitle === title)
-    // A later scene with the same id has replaced it, and that is already a fault.
-    if (!ending) return []
-    const advice = adviceFor(book, stranded[0], recorded[0])
-    return {
-      ...ending.place,
-      message: `No recorded playthrough reaches the ending "${title}" for ${describeReaders(stranded)}. ${advice}`,
-    }
-  })
+  const endingsByTitle = groupBy(
+    scenesWhere(book, (scene) => scene.isEnding),
+    ({ scene }) => scene.endingTitle!
+  )
+  return [...endingsByTitle].flatMap(([title, endings]) =>
+    checkTitle(book, title, endings, routes.get(title) ?? [])
+  )
 }

@@ -58,26 +58,6 @@ function findOrphans({ story, scenes }: Book, links: LinksInto): BookScene[] {
   })
 }
 
-function checkLoops({ scenes }: Book, links: LinksInto): Fault[] {
-  const ids = [...scenes.keys(), ...links.keys()]
-  const seen = scenesLeadingTo(
-    links,
-    ids.filter((id) => !scenes.get(id)?.choices.length)
-  )
-  return ids.flatMap((start) => {
-    const trail: string[] = []
-    let id = start
-    for (; !seen.has(id); id = targetsOf(scenes.get(id)!)[0]) {
-      seen.add(id)
-      trail.push(id)
-    }
-    if (!trail.includes(id)) return []
-    const loop = [...trail.slice(trail.indexOf(id)), id].join(' -> ')
-    const message = `This loop has no way out: ${loop}. Add a choice that leaves it.`
-    return { ...scenes.get(id)!.place, message }
-  })
-}
-
 function checkChose(book: Book, links: LinksInto, orphans: BookScene[]): Fault[] {
   const entries = new Set([
     ...orphans.map(({ scene }) => scene.id),
@@ -112,7 +92,6 @@ export function checkLinks(book: Book): Fault[] {
       message: `Nothing in the book leads to "${scene.id}". Link to it, or keep it in a draft.`,
       looseEnd: true,
     })),
-    ...checkLoops(book, links),
     ...checkChose(book, links, orphans),
   ]
 }

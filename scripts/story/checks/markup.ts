@@ -3,26 +3,30 @@ import type { MarkupNode } from '@modules/story/parseMarkup'
 
 export type ReportAt = (offset: number, message: string) => void
 
-const NEAR_TAG = /\[ ?(?:\/|(?:if|else|elif|els?e?if|end ?if|end|fi)\b)[^\]]{0,30}\]?/i
+const NEAR_TAG = /\[ ?(?:\/|(?:if|else|elif|els?e?if|end ?if|end|fi)\b)[^[\]{}]{0,30}\]?/
+const STRAY_MARK = /[{}]|\[(?![^[]*\])|(?<!\[[^\]]*)\]|->|(?<= )\/\//
+const PROSE_FAULT = new RegExp(`(${NEAR_TAG.source})|${STRAY_MARK.source}`, 'gi')
 const TOKENS = '{name}, {they}, {them}, {their}, {They}, {Them}, {Their} or {eats|eat}'
 
-/** Brackets such as "[sic]" are prose. */
-export function proseFault(text: string): { index: number; message: string } | undefined {
-  if (!/[[\]{}/>]/.test(text)) return undefined
-  const tag = NEAR_TAG.exec(text)
-  if (tag) {
-    const message = `"${tag[0]}" is not a tag. Write [if …], [else if …], [else] or [/if].`
-    return { index: tag.index, message }
-  }
-  const stray = /[{}]|\[(?![^[]*\])|(?<!\[[^\]]*)\]|->|(?<= )\/\//.exec(text)
-  if (!stray) return undefined
+function describeStrayMark(mark: string): string {
   const advice =
     { '->': 'Write a choice as "- id: Text -> target"', '//': 'Give a comment its own line' }[
-      stray[0]
+      mark
     ] ?? 'Close the markup'
-  const escaped = `${stray[0].slice(0, -1)}\\${stray[0].slice(-1)}`
-  const message = `Readers would see this "${stray[0]}". ${advice}, or write ${escaped} to keep it.`
-  return { index: stray.index, message }
+  const escaped = `${mark.slice(0, -1)}\\${mark.slice(-1)}`
+  return `Readers would see this "${mark}". ${advice}, or write ${escaped} to keep it.`
+}
+
+/** Brackets such as "[sic]" are prose. */
+export function findProseFaults(text: string): { index: number; message: string }[] {
+  if (!/[[\]{}/>]/.test(text)) return []
+  return Array.from(text.matchAll(PROSE_FAULT), (match) => {
+    const [mark, nearTag] = match
+    const message = nearTag
+      ? `"${nearTag}" is not a tag. Write [if …], [else if …], [else] or [/if].`
+      : describeStrayMark(mark)
+    return { index: match.index, message }
+  })
 }
 
 export function tokenFault(token: string, next: string): string | undefined {
@@ -40,31 +44,41 @@ export function tokenFault(token: string, next: string): string | undefined {
   return known ? undefined : `Unknown token {${token}}. Use ${TOKENS}.`
 }
 
+const UNCLOSED_ITALIC = 'This italic is not closed. Add a *, or write \\* for an asterisk.'
+
+/** Returns the offset of the italic that is open after `nodes`, given the one open before them. */
+function trackItalics(
+  markup: string,
+  nodes: MarkupNode[],
+  reportAt: ReportAt,
+  initialOffset?: number
+): number | undefined {
+  let openOffset = initialOffset
+  for (const node of nodes) {
+    if (node.kind === 'italic') {
+      openOffset = openOffset === undefined ? node.offset : undefined
+      if (openOffset !== undefined && /[\s*]/.test(markup[openOffset + 1] ?? '')) {
+        reportAt(openOffset, 'Write italics as *this*, or \\* for an asterisk. There is no bold.')
+      }
+    } else if (node.kind === 'if') {
+      const armOffsets = node.branches.map((arm) =>
+        trackItalics(markup, arm.nodes, reportAt, openOffset)
+      )
+      if (node.branches.at(-1)?.condition) armOffsets.push(openOffset)
+      const openOffsets = armOffsets.filter((offset) => offset !== undefined)
+      const isOpenInEveryArm = openOffsets.length === armOffsets.length
+      if (!isOpenInEveryArm) openOffsets.forEach((offset) => reportAt(offset, UNCLOSED_ITALIC))
+      openOffset = isOpenInEveryArm ? openOffsets[0] : undefined
+    } else if (node.kind === 'break' && openOffset !== undefined) {
+      reportAt(openOffset, UNCLOSED_ITALIC)
+      openOffset = undefined
+    }
+  }
+  return openOffset
+}
+
 /** Italics must close in their paragraph, whichever way each `[if]` goes. */
 export function checkItalics(markup: string, nodes: MarkupNode[], reportAt: ReportAt): void {
-  const unclosed = (offset: number): void =>
-    reportAt(offset, 'This italic is not closed. Add a *, or write \\* for an asterisk.')
-
-  function step(openedAt: number | undefined, node: MarkupNode): number | undefined {
-    if (node.kind === 'italic') {
-      if (openedAt !== undefined) return undefined
-      if (/[\s*]/.test(markup[node.offset + 1] ?? '')) {
-        reportAt(node.offset, 'Write italics as *this*, or \\* for an asterisk. There is no bold.')
-      }
-      return node.offset
-    }
-    if (node.kind === 'if') {
-      const ends = node.branches.map((branch) => branch.nodes.reduce(step, openedAt))
-      if (node.branches.at(-1)?.condition) ends.push(openedAt)
-      const open = ends.filter((end) => end !== undefined)
-      if (open.length === ends.length) return open[0]
-      if (open.length > 0) unclosed(open[0])
-      return undefined
-    }
-    if (node.kind !== 'break') return openedAt
-    if (openedAt !== undefined) unclosed(openedAt)
-    return undefined
-  }
-
-  step(nodes.reduce(step, undefined), { kind: 'break', offset: markup.length })
+  const openOffset = trackItalics(markup, nodes, reportAt)
+  if (openOffset !== undefined) reportAt(openOffset, UNCLOSED_ITALIC)
 }

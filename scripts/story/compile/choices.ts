@@ -1,5 +1,6 @@
 import type { Choice, Condition } from '@modules/story'
-import type { BookChoice } from '../book'
+import type { BookChoice, BookText } from '../book'
+import { BLANK_TEXT_ADVICE, canRenderBlank } from '../checks/blankText'
 import { canHold } from '../checks/canHold'
 import { checkSpending } from '../checks/spending'
 import { allOf, not } from '../logic'
@@ -17,7 +18,7 @@ function compileChain(
   chain: ParsedChoice[]
 ): BookChoice[] {
   let otherwise: Condition | undefined
-  let markup = ''
+  let displayedText: BookText | undefined
 
   return chain.map((parsed, index) => {
     const { id } = parsed
@@ -43,14 +44,21 @@ function compileChain(
     const text = parsed.text
       ? compileLine(scope, { place, text: parsed.text }, { sceneId, given })
       : undefined
-    markup = text?.paragraphs[0] ?? markup
+    displayedText = text ?? displayedText
+    if (canRenderBlank(scope, displayedText, fields.locked ? undefined : condition)) {
+      fault(`could be shown with no text. ${BLANK_TEXT_ADVICE}`)
+    }
+    const lockedReason = fields.locked && compileLine(scope, fields.locked, { sceneId })
+    if (condition && canRenderBlank(scope, lockedReason, not(condition))) {
+      fault(`could be shown locked with no reason. ${BLANK_TEXT_ADVICE}`)
+    }
 
     const choice: Choice = {
       id,
-      text: markup,
+      text: displayedText?.paragraphs[0] ?? '',
       condition,
       visibleWhenLocked: Boolean(fields.locked),
-      lockedReason: fields.locked && compileLine(scope, fields.locked, { sceneId }).paragraphs[0],
+      lockedReason: lockedReason?.paragraphs[0],
       effects: fields.do ? compileEffects(scope, fields.do) : [],
       targetSceneId: parsed.target,
     }

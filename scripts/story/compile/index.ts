@@ -4,6 +4,7 @@ import type { Book, BookChapter, BookScene, Fault } from '../book'
 import { checkFlags } from '../checks/flags'
 import { checkItems } from '../checks/items'
 import { checkLinks } from '../checks/links'
+import { checkLoops } from '../checks/loops'
 import { reportDuplicates } from '../checks/names'
 import { STRAY_IN_HEAD } from '../checks/strays'
 import type { SourceFile } from '../source/files'
@@ -87,6 +88,12 @@ export function compileBook(sources: SourceFile[]): { book: Book; faults: Fault[
     flagPlaces: new Map(declared('flag').map(({ key, place }) => [key, place])),
     scope,
   }
-  const faults = [...scope.faults, ...checkLinks(book), ...checkFlags(book), ...checkItems(book)]
+  const faults = [
+    ...scope.faults,
+    ...checkLinks(book),
+    ...checkLoops(book),
+    ...checkFlags(book),
+    ...checkItems(book),
+  ]
   return { book, faults }
 }

@@ -1,4 +1,5 @@
 import type { BookScene } from '../book'
+import { BLANK_TEXT_ADVICE, canRenderBlank } from '../checks/blankText'
 import { reportDuplicates } from '../checks/names'
 import { lookalikeFault, STRAY_IN_FOOT } from '../checks/strays'
 import type { ParsedScene } from '../source/parse'
@@ -29,7 +30,11 @@ export function compileScene(
   if (!/^[a-z\d][a-z\d-]*$/.test(id)) {
     fault(parsed.line, `"${id}" is not a scene id. Use lowercase letters, digits and "-".`)
   }
-  if (!prose.some((line) => line.text)) fault(parsed.line, `"${id}" has no text. Write some.`)
+  if (!prose.some((line) => line.text)) {
+    fault(parsed.line, `"${id}" has no text. Write some.`)
+  } else if (canRenderBlank(scope, text)) {
+    fault(parsed.line, `"${id}" could be shown with no text. ${BLANK_TEXT_ADVICE}`)
+  }
   if (endings.length > 0) {
     if (endings.length + choices.length > 1) {
       fault(endings[0].line, 'A scene has one "ending:" or its choices. Remove the rest.')

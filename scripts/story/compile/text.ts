@@ -1,10 +1,11 @@
 import type { Condition } from '@modules/story'
-import { MarkupError, parseMarkup, type Branch, type MarkupNode } from '@modules/story/parseMarkup'
+import { parseMarkup, type Branch, type MarkupNode } from '@modules/story/parseMarkup'
 import { lastAtMost } from '@modules/story/sorted'
 import type { BookText, Passage, Place } from '../book'
 import { findDisagreement } from '../checks/agreement'
+import { getBlankCondition } from '../checks/blankText'
 import { canHold } from '../checks/canHold'
-import { checkItalics, proseFault, tokenFault, type ReportAt } from '../checks/markup'
+import { checkItalics, findProseFaults, tokenFault, type ReportAt } from '../checks/markup'
 import { allOf, not } from '../logic'
 import type { Line } from '../source/parse'
 import { wordsWritten } from '../words'
@@ -33,63 +34,86 @@ function joinLines(lines: Line[]): { text: string; starts: number[] } {
   return { text, starts }
 }
 
+/** The text being compiled. `passages` collects its `[if]` arms. */
+interface TextContext {
+  scope: Scope
+  markup: string
+  passages: Passage[]
+  getLocation: (offset: number) => Place
+  reportAt: ReportAt
+}
+
+function visitToken(context: TextContext, token: string, offset: number, given?: Condition): void {
+  const { scope, markup, reportAt } = context
+  const fault = tokenFault(token, markup[offset + token.length + 2])
+  if (fault) reportAt(offset, fault)
+  const mismatch = /^they$/i.test(token) && findDisagreement(markup, offset)
+  if (mismatch && canHold(allOf(mismatch.wrongFor, given), scope.stats)) {
+    const advice = "Give both forms, as in {is|are}, {walks|walk} or {they}{'s|'re}."
+    reportAt(offset, `"${mismatch.phrase}" does not suit all of he, she and they. ${advice}`)
+  }
+}
+
+function visitBlock(context: TextContext, branches: Branch[], given?: Condition): void {
+  const { scope, markup, passages, getLocation, reportAt } = context
+  let otherwise = given
+  for (const { condition, nodes, offset } of branches) {
+    const shownWhen = allOf(condition, otherwise)
+    const excerpt = /^[^\]]*\]?\s*[^[\n]{0,40}/.exec(markup.slice(offset, offset + 300))![0]
+    passages.push({ place: getLocation(offset), shownWhen, excerpt })
+    if (canHold(shownWhen, scope.stats)) {
+      visitNodes(context, nodes, shownWhen)
+    } else {
+      reportAt(offset, NEVER_SHOWN)
+      // Under the unsatisfiable `shownWhen`, every nested arm would be reported too.
+      const isSatisfiable = condition && canHold(condition, scope.stats)
+      visitNodes(context, nodes, isSatisfiable ? condition : undefined)
+    }
+    otherwise = allOf(condition && not(condition), otherwise)
+  }
+}
+
+function visitNodes(context: TextContext, nodes: MarkupNode[], given?: Condition): void {
+  for (const node of nodes) {
+    if (node.kind === 'if') visitBlock(context, node.branches, given)
+    if (node.kind === 'token') visitToken(context, node.text, node.offset, given)
+    if (node.kind === 'text' && context.markup[node.offset] !== '\\') {
+      for (const { index, message } of findProseFaults(node.text)) {
+        context.reportAt(node.offset + index, message)
+      }
+    }
+  }
+}
+
 export function compileText(scope: Scope, file: string, lines: Line[], setting: Setting): BookText {
   const { text, starts } = joinLines(lines)
   const markup = curlQuotes(text)
-  const passages: Passage[] = []
-  const placeAt = (offset: number): Place => ({
-    file,
-    line: lines[lastAtMost(starts, offset)].line,
+  const context: TextContext = {
+    scope,
+    markup,
+    passages: [],
+    getLocation(offset) {
+      return { file, line: lines[lastAtMost(starts, offset)].line }
+    },
+    reportAt(offset, message) {
+      report(scope, context.getLocation(offset), message)
+    },
+  }
+  const nodes = parseMarkup(markup, {
+    readCondition(conditionText, offset) {
+      const written = { place: context.getLocation(offset), text: conditionText }
+      return compileCondition(scope, written, setting.sceneId)
+    },
+    reportError: context.reportAt,
   })
-  const reportAt: ReportAt = (offset, message) => report(scope, placeAt(offset), message)
-
-  function parse(): MarkupNode[] {
-    try {
-      return parseMarkup(markup, (test, offset) =>
-        compileCondition(scope, { place: placeAt(offset), text: test }, setting.sceneId)
-      )
-    } catch (error) {
-      if (!(error instanceof MarkupError)) throw error
-      reportAt(error.offset, error.message)
-      return []
-    }
+  visitNodes(context, nodes, setting.given)
+  checkItalics(markup, nodes, context.reportAt)
+  return {
+    paragraphs: printParagraphs(nodes),
+    passages: context.passages,
+    words: wordsWritten(markup),
+    blankWhen: getBlankCondition(nodes),
   }
-
-  function visitToken(token: string, offset: number, given?: Condition): void {
-    const fault = tokenFault(token, markup[offset + token.length + 2])
-    if (fault) reportAt(offset, fault)
-    const clash = /^they$/i.test(token) && findDisagreement(markup, offset)
-    if (clash && canHold(allOf(clash.wrongFor, given), scope.stats)) {
-      const advice = "Give both forms, as in {is|are}, {walks|walk} or {they}{'s|'re}."
-      reportAt(offset, `"${clash.phrase}" does not suit all of he, she and they. ${advice}`)
-    }
-  }
-
-  function visitBlock(branches: Branch[], given?: Condition): void {
-    let otherwise = given
-    branches.forEach(({ condition: own, nodes, offset }) => {
-      const shownWhen = allOf(own, otherwise)
-      const excerpt = /^[^\]]*\]?\s*[^[\n]{0,40}/.exec(markup.slice(offset, offset + 300))![0]
-      passages.push({ place: placeAt(offset), shownWhen, excerpt })
-      if (canHold(shownWhen, scope.stats)) visit(nodes, shownWhen)
-      else reportAt(offset, NEVER_SHOWN)
-      otherwise = allOf(own && not(own), otherwise)
-    })
-  }
-
-  function visit(nodes: MarkupNode[], given?: Condition): void {
-    for (const node of nodes) {
-      if (node.kind === 'if') visitBlock(node.branches, given)
-      if (node.kind === 'token') visitToken(node.text, node.offset, given)
-      const fault = node.kind === 'text' && markup[node.offset] !== '\\' && proseFault(node.text)
-      if (fault) reportAt(node.offset + fault.index, fault.message)
-    }
-  }
-
-  const nodes = parse()
-  visit(nodes, setting.given)
-  checkItalics(markup, nodes, reportAt)
-  return { paragraphs: printParagraphs(nodes), passages, words: wordsWritten(markup) }
 }
 
 export function compileLine(scope: Scope, written: Written, setting: Setting = {}): BookText {

@@ -1,13 +1,13 @@
 import type { Identity } from '@modules/story'
 import type { Book, Fault } from '../book'
-import { describeReaders } from '../checks/endings'
+import { describeReaders, findRouteToScene } from '../checks/endings'
 import { not, printCondition } from '../logic'
 import { seededRandom } from '../play/random'
 import { HINTS_FILE, replay, routeOf, type ByEnding } from '../play/routes'
 import { READERS } from '../play/walk'
 import { succeeded, type Attempt, type Search } from './attempt'
 import { chartBook } from './chart'
-import { endingStops, readPreference } from './goal'
+import { endingStops, readPreference, type Goal } from './goal'
 import { pursue, pursueHard } from './pursue'
 
 export function describeObstacle({ obstacle, walk }: Attempt): string {
@@ -18,6 +18,31 @@ export function describeObstacle({ obstacle, walk }: Attempt): string {
     return printCondition(wanted ? atom : not(atom)) + off
   })
   return `The closest playthrough got to "${obstacle.stop.scene.id}" and needed ${needs.join(' and ')}.`
+}
+
+/** Adds to `routes` one route, for any reader, to each scene of `goal` that they do not reach. */
+function addSceneRoutes(search: Search, goal: Goal, known: string[], routes: Set<string>): Fault[] {
+  const { book } = search.chart
+  const faults: Fault[] = []
+  for (const stop of goal.stops) {
+    const { id, endingTitle } = stop.scene
+    const existingRoute =
+      findRouteToScene(book, [...routes], id) ?? findRouteToScene(book, known, id)
+    if (existingRoute !== undefined) {
+      routes.add(existingRoute)
+      continue
+    }
+    const closest = pursueHard(search, { ...goal, stops: [stop] })
+    if (succeeded(closest)) {
+      routes.add(routeOf(closest.walk))
+      continue
+    }
+    faults.push({
+      ...book.scenes.get(id)!.place,
+      message: `Found no way to "${id}", a scene of the ending "${endingTitle}". ${describeObstacle(closest)} Ease that, or point the way in ${HINTS_FILE}.`,
+    })
+  }
+  return faults
 }
 
 function routesTo(
@@ -51,6 +76,7 @@ function routesTo(
     else misses.push({ reader, closest })
   }
 
+  const sceneFaults = routes.size > 0 ? addSceneRoutes(search, goal, known, routes) : []
   const stranded = misses.filter(({ reader }) =>
     [...routes].every((route) => replay(chart.book, reader, route).last.endingTitle !== title)
   )
@@ -58,7 +84,7 @@ function routesTo(
     ...chart.book.scenes.get(goal.stops[0].scene.id)!.place,
     message: `Found no way to "${title}" for ${describeReaders(stranded.map(({ reader }) => reader))}. ${describeObstacle(closest)} Ease that, or point the way in ${HINTS_FILE}.`,
   }))
-  return { routes: [...routes], faults }
+  return { routes: [...routes], faults: [...faults, ...sceneFaults] }
 }
 
 /** Keeps the known routes that still arrive, and searches only for what they miss. */

@@ -22,7 +22,7 @@ export interface StatRange {
 
 export interface Survey {
   randomWalks: Walk[]
-  /** The length of some of the random playthroughs. */
+  /** The length of some of the random playthroughs that reached an ending. */
   words: number[]
   wordsByEnding: Map<string, number[]>
   /** By the id of each chapter's first scene. */
@@ -71,9 +71,16 @@ export function surveyBook(book: Book, routes: ByEnding, plays: number, seed: nu
     ])
   )
 
+  // `walk` uses one Facts object for a whole playthrough, so it identifies that playthrough.
+  const currentChapterIds = new WeakMap<Facts, string>()
+
   function observe(scene: Scene, facts: Facts, isRandom = false): void {
     markPieces(scene, facts)
-    ranges.get(scene.id)?.forEach((range) => {
+    const chapterRanges = ranges.get(scene.id)
+    // A loop back to the chapter's first scene is not a chapter start.
+    if (!chapterRanges || currentChapterIds.get(facts) === scene.chapterId) return
+    currentChapterIds.set(facts, scene.chapterId)
+    chapterRanges.forEach((range) => {
       const value = numberOf(facts, range.key)
       range.least = Math.min(range.least, value)
       range.most = Math.max(range.most, value)
@@ -113,5 +120,6 @@ export function surveyBook(book: Book, routes: ByEnding, plays: number, seed: nu
   )
   stretchRanges(search, ranges)
   huntUnshown(search, pieces)
-  return { randomWalks, words: measure(randomWalks.slice(0, 101)), wordsByEnding, ranges, pieces }
+  const finishedWalks = randomWalks.filter(({ last }) => last.isEnding)
+  return { randomWalks, words: measure(finishedWalks.slice(0, 101)), wordsByEnding, ranges, pieces }
 }

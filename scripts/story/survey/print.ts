@@ -5,6 +5,7 @@ import { sizeOf } from '../measure'
 import { table } from '../table'
 import { unshown } from './coverage'
 import type { StatRange, Survey } from '.'
+import { findRepeatedScenes } from './repeats'
 import { emptyDecisions, unreadFlags } from './waste'
 
 const percent = (part: number, whole: number): string => `${((100 * part) / whole).toFixed(1)}%`
@@ -65,9 +66,14 @@ function rangeTables({ story, repository }: Book, { ranges }: Survey): string[] 
   })
 }
 
+function describePlaythroughLength(wordCounts: number[], bookWordCount: number): string {
+  if (wordCounts.length === 0) return 'No random playthrough reached an ending.'
+  const { least, median, most } = spread(wordCounts)
+  return `A random playthrough: shortest ${least}, median ${median} (${percent(median, bookWordCount)} of the book), longest ${most} words.`
+}
+
 export function printReport(source: string, book: Book, survey: Survey): string {
   const size = sizeOf(book, [...book.scenes.values()])
-  const { least, median, most } = spread(survey.words)
   const shown = [...groupBy(survey.pieces, ({ kind }) => kind)].map(([kind, pieces]) => {
     const amount = pieces.filter((piece) => piece.shown).length
     return `${amount.toLocaleString('en-US')} of ${count(pieces.length, kind)}`
@@ -75,7 +81,7 @@ export function printReport(source: string, book: Book, survey: Survey): string 
   const sections = {
     'The book': [
       `${describeSize(size)}, ${count(book.flagPlaces.size, 'flag')}.`,
-      `A random playthrough: shortest ${least}, median ${median} (${percent(median, size.words)} of the book), longest ${most} words.`,
+      describePlaythroughLength(survey.words, size.words),
       `Shown by some playthrough: ${shown.join(', ')}.`,
     ],
     Chapters: chapterTable(book, survey),
@@ -85,6 +91,10 @@ export function printReport(source: string, book: Book, survey: Survey): string 
     'Decisions whose options all come to the same thing': describeFaults(
       source,
       emptyDecisions(book)
+    ),
+    'Scenes shown twice in one playthrough': describeFaults(
+      source,
+      findRepeatedScenes(book, survey.randomWalks)
     ),
     'Not shown by any playthrough found': describeFaults(source, unshown(survey.pieces)),
   }
