@@ -1,6 +1,6 @@
 import { GENDERS, ORIENTATIONS } from '@modules/story'
 
-const COMMON_OPTIONS = `  --source folder    The story to work on (default: story)
+const COMMON_OPTIONS = `  --source directory The story to work on (default: story)
   -h, --help         Show this help
 
 See docs/story-commands.md for more.`
@@ -8,7 +8,7 @@ See docs/story-commands.md for more.`
 export const BUILD_USAGE = `Usage: npm run story:build -- [options]
 Checks the book, replays its routes and compiles it.
 
-  --out folder       Where to write it (default: assets/story)
+  --out directory    Where to write it (default: assets/story)
 ${COMMON_OPTIONS}`
 
 export const CHECK_USAGE = `Usage: npm run story:check -- [options] [paths]
