@@ -1,4 +1,12 @@
-import type { Chapter, Choice, Condition, Scene, Story, StoryRepository } from '@modules/story'
+import type {
+  Chapter,
+  Choice,
+  Condition,
+  Effect,
+  Scene,
+  Story,
+  StoryRepository,
+} from '@modules/story'
 import type { Scope } from './compile/scope'
 
 export interface Place {
@@ -80,6 +88,15 @@ export function scenesWhere({ scenes }: Book, test: (scene: Scene) => boolean): 
   return [...scenes.values()].filter(({ scene }) => test(scene))
 }
 
-export function targetsOf({ scene }: BookScene): string[] {
-  return scene.choices.map((choice) => choice.targetSceneId)
+/** The target scene ids of the choices in `sceneId`. Empty if the book has no such scene. */
+export function getTargetIds({ scenes }: Book, sceneId: string): string[] {
+  const choices = scenes.get(sceneId)?.scene.choices ?? []
+  return choices.map((choice) => choice.targetSceneId)
+}
+
+/** The keys of all effects in `book` whose operation is `op`. */
+export function findEffectKeys({ scenes }: Book, op: Effect['op']): Set<string> {
+  const choices = [...scenes.values()].flatMap(({ scene }) => scene.choices)
+  const effects = choices.flatMap((choice) => choice.effects)
+  return new Set(effects.filter((effect) => effect.op === op).map(({ key }) => key))
 }

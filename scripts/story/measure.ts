@@ -1,7 +1,6 @@
 import type { Condition, StatDef } from '@modules/story'
-import { targetsOf, type Book, type BookScene } from './book'
+import { findEffectKeys, getTargetIds, type Book, type BookScene } from './book'
 import { canHold } from './checks/canHold'
-import { flagsSet } from './checks/flags'
 import { linksInto } from './checks/links'
 import { flood, groupBy, sum } from './collections'
 import { allOf } from './logic'
@@ -39,8 +38,7 @@ export function sizeOf(book: Book, scenes: BookScene[]): Size {
 function entriesOf(book: Book, part: Book): string[] {
   const links = linksInto(book)
   const ids = [...part.scenes.keys()]
-  const next = (id: string): string[] =>
-    part.scenes.has(id) ? targetsOf(part.scenes.get(id)!) : []
+  const next = (id: string): string[] => getTargetIds(part, id)
   const entries = ids.filter(
     (id) => links.get(id)?.some(({ from }) => !part.scenes.has(from.scene.id)) ?? true
   )
@@ -63,7 +61,7 @@ function guessValue(def: StatDef, random: Random): number | boolean {
 export function sampleWays(book: Book, scenes: BookScene[]): Map<string, number[]> {
   const part = { ...book, scenes: new Map(scenes.map((entry) => [entry.scene.id, entry])) }
   const story = { ...book.repository, getScene: (id: string) => part.scenes.get(id)?.scene }
-  const setHere = flagsSet(part)
+  const setHere = findEffectKeys(part, 'flagOn')
   const past = book.story.statDefs.filter(({ key }) => !setHere.has(key))
   const random = seededRandom(1)
 

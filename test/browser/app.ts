@@ -1,4 +1,4 @@
-import { test as base, expect, type Page } from '@playwright/test'
+import { test as base, expect, type Locator, type Page } from '@playwright/test'
 import { storageKey } from '../../dev/browserFiles'
 import { diskOf, READER, textOf, type Device, type Stop } from './book'
 
@@ -6,6 +6,12 @@ import { diskOf, READER, textOf, type Device, type Stop } from './book'
 export const TAP_INTERVAL_MS = 5000
 
 export function createAppDriver(page: Page, advanceClock: () => Promise<void>) {
+  async function tapControl(control: Locator) {
+    await control.waitFor()
+    await advanceClock()
+    await control.click()
+  }
+
   const app = {
     page,
     paragraphs: page.getByTestId('paragraph').filter({ visible: true }),
@@ -42,18 +48,12 @@ export function createAppDriver(page: Page, advanceClock: () => Promise<void>) {
     /** Presses buttons in turn. Of two with one name, the later is in a dialog and so in front. */
     async tap(...names: (string | RegExp)[]) {
       for (const name of names) {
-        const button = app.button(name).last()
-        await button.waitFor()
-        await app.pause()
-        await button.click()
+        await tapControl(app.button(name).last())
       }
     },
 
     async selectOption(name: string) {
-      const radio = page.getByRole('radio', { name })
-      await radio.waitFor()
-      await app.pause()
-      await radio.click()
+      await tapControl(page.getByRole('radio', { name }))
     },
 
     async begin() {
@@ -70,10 +70,7 @@ export function createAppDriver(page: Page, advanceClock: () => Promise<void>) {
     expectPage: (stop: Stop) => expect(app.paragraphs).toHaveText(textOf(stop)),
 
     async selectChoice({ taken }: Stop) {
-      const radio = page.getByRole('radio').nth(taken)
-      await radio.waitFor()
-      await app.pause()
-      await radio.click()
+      await tapControl(page.getByRole('radio').nth(taken))
     },
 
     /** Checks each page's text and takes the route's choice, stopping on the last page. */

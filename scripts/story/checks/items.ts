@@ -1,15 +1,9 @@
-import type { Book, Fault } from '../book'
+import { findEffectKeys, type Book, type Fault } from '../book'
 import { atomsOf } from '../logic'
-
-function findGainedItemKeys(book: Book): Set<string> {
-  const choices = [...book.scenes.values()].flatMap(({ scene }) => scene.choices)
-  const effects = choices.flatMap((choice) => choice.effects)
-  return new Set(effects.filter(({ op }) => op === 'addItem').map(({ key }) => key))
-}
 
 /** Reports each `has` condition on an item for which no choice has a `gain` effect. */
 export function checkItems(book: Book): Fault[] {
-  const gainedItemKeys = findGainedItemKeys(book)
+  const gainedItemKeys = findEffectKeys(book, 'addItem')
   return book.scope.readings.flatMap((reading) =>
     atomsOf(reading.condition)
       .filter(({ op, key }) => op === 'has' && !gainedItemKeys.has(key))

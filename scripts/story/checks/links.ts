@@ -1,5 +1,5 @@
 import { posix } from 'node:path'
-import { targetsOf, type Book, type BookChoice, type BookScene, type Fault } from '../book'
+import { getTargetIds, type Book, type BookChoice, type BookScene, type Fault } from '../book'
 import { flood, groupBy } from '../collections'
 import { didYouMean } from '../compile/scope'
 import { atomsOf } from '../logic'
@@ -47,8 +47,9 @@ function checkTarget({ scenes, repository }: Book, { from, choice, place }: Link
 }
 
 /** The head of each run of scenes that is cut off from the book's start. */
-function findOrphans({ story, scenes }: Book, links: LinksInto): BookScene[] {
-  const next = (id: string): string[] => (scenes.has(id) ? targetsOf(scenes.get(id)!) : [])
+function findOrphans(book: Book, links: LinksInto): BookScene[] {
+  const { story, scenes } = book
+  const next = (id: string): string[] => getTargetIds(book, id)
   const reached = flood([story.firstSceneId], next)
   const all = [...scenes.values()]
   return [...all.filter(({ scene }) => !links.has(scene.id)), ...all].filter(({ scene }) => {

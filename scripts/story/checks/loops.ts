@@ -1,5 +1,5 @@
 import type { Choice } from '@modules/story'
-import { targetsOf, type Book, type BookChoice, type Fault } from '../book'
+import { getTargetIds, type Book, type BookChoice, type Fault } from '../book'
 import { flood, groupBy } from '../collections'
 import { isFaulty } from '../compile/conditions'
 import { atomsOf } from '../logic'
@@ -36,11 +36,6 @@ interface LoopState {
 interface Transition {
   sourceKey: string
   successors: LoopState[]
-}
-
-function getTargetIds({ scenes }: Book, sceneId: string): string[] {
-  const scene = scenes.get(sceneId)
-  return scene ? targetsOf(scene) : []
 }
 
 /**

@@ -1,11 +1,11 @@
 import type { Choice } from '@modules/story'
-import type { Book, Fault } from '../book'
-import { flagsRead, flagsSet } from '../checks/flags'
+import { findEffectKeys, type Book, type Fault } from '../book'
+import { flagsRead } from '../checks/flags'
 import { atomsOf } from '../logic'
 import { isDecision } from '../measure'
 
 export function unreadFlags(book: Book): Fault[] {
-  const set = flagsSet(book)
+  const set = findEffectKeys(book, 'flagOn')
   const read = new Set(book.scope.readings.flatMap(flagsRead))
   return [...book.flagPlaces]
     .filter(([key]) => !read.has(key))
