@@ -46,3 +46,10 @@ it('lists a repeated scene, counting each playthrough once', () => {
     '# Scenes shown twice in one playthrough\n\na.txt:1: pit (20 random plays)\n\n'
   )
 })
+
+it("lists only the unshown arm of a stat's reminder", () => {
+  const faction = 'faction guild: Guild\n  reminder: [if cash>=500]Paid.[else]Owed.[/if]'
+  const report = createReport(sourceStory(`${faction}\n${onePage('Text.')}`))
+  expect(report).toContain('a.txt:2: [if cash>=500]Paid.')
+  expect(report).not.toContain('Owed.')
+})

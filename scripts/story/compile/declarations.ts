@@ -103,7 +103,10 @@ export function declareAll(scope: Scope, declarations: Declaration[]): void {
   for (const [key, { met, reminder }] of deferredFieldsByKey) {
     const statDef = scope.stats.get(key)!
     if (met) statDef.met = compileCondition(scope, met)
-    if (reminder) statDef.reminder = compileLine(scope, reminder).paragraphs[0]
+    if (!reminder) continue
+    const { paragraphs, passages } = compileLine(scope, reminder, { given: statDef.met })
+    statDef.reminder = paragraphs[0]
+    scope.reminderPassages.push(...passages)
   }
   reportDuplicates(
     scope,

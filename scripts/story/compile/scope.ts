@@ -1,6 +1,6 @@
 import { closest, distance } from 'fastest-levenshtein'
 import type { Condition, Gender, ItemDef, StatDef } from '@modules/story'
-import type { Fault, Place, Reading } from '../book'
+import type { Fault, Passage, Place, Reading } from '../book'
 import type { Field } from '../source/parse'
 
 export interface Written {
@@ -20,6 +20,8 @@ export interface Scope {
   /** The numbers that a choice must require before it takes any. */
   spent: Set<string>
   conditions: Map<string, NamedCondition>
+  /** The `[if]` arms of every stat's `reminder:`. */
+  reminderPassages: Passage[]
   readings: Reading[]
   faults: Fault[]
 }
@@ -31,6 +33,7 @@ export function emptyScope(): Scope {
     romances: new Map(),
     spent: new Set(),
     conditions: new Map(),
+    reminderPassages: [],
     readings: [],
     faults: [],
   }

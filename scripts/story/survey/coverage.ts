@@ -39,7 +39,9 @@ export function listPieces({ book, stops }: Chart): Piece[] {
     const at = [...stops.values()].filter(({ scene }) => scene.chapterId === chapter.id)
     return recap?.passages.map((passage) => passageAt(at, passage)) ?? []
   })
-  return [...inScenes, ...inRecaps]
+  const allStops = [...stops.values()]
+  const inReminders = book.scope.reminderPassages.map((passage) => passageAt(allStops, passage))
+  return [...inScenes, ...inRecaps, ...inReminders]
 }
 
 /** Returns an observer that marks each piece as a playthrough shows it. */
