@@ -14,6 +14,11 @@ export function anchorAt(heights: number[], offset: number): Anchor {
   return { block, share: Math.min(1, Math.max(0, rest / heights[block])) }
 }
 
+/** Whether `heights` has every block down to `offset`. The top of the page needs none. */
+export function isOffsetMeasured(heights: number[], offset: number): boolean {
+  return offset <= 0 || !Number.isNaN(anchorAt(heights, offset).share)
+}
+
 /** NaN until every block down to the anchor has been measured. */
 export function offsetOf(heights: number[], { block, share }: Anchor): number {
   let offset = heights[block] * share

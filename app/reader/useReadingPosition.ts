@@ -6,7 +6,7 @@ import type {
   ScrollView,
   ScrollViewProps,
 } from 'react-native'
-import { anchorAt, offsetOf, type Anchor } from './readingPosition'
+import { anchorAt, isOffsetMeasured, offsetOf, type Anchor } from './readingPosition'
 
 interface ReadingPosition {
   scrollProps: ScrollViewProps & { ref: RefObject<ScrollView | null> }
@@ -23,21 +23,33 @@ export function useReadingPosition(
   const heights = useRef<number[]>([])
   const anchor = useRef<Anchor>({ block: start > 0 ? start + 1 : 0, share: 0 })
   const contentHeight = useRef(0)
+  /** The latest scroll offset, while a block at or above it has no measured height. */
+  const pendingOffset = useRef<number | null>(null)
 
   const restore = useCallback(() => {
     const y = offsetOf(heights.current, anchor.current)
-    if (y > 0) scroller.current?.scrollTo({ y, animated: false })
+    if (y > 0 && pendingOffset.current === null) scroller.current?.scrollTo({ y, animated: false })
   }, [])
   useFocusEffect(restore)
 
+  function moveAnchor(offset: number): void {
+    pendingOffset.current = null
+    anchor.current = anchorAt(heights.current, offset)
+    onParagraph?.(Math.max(0, anchor.current.block - 1))
+  }
+
   function follow({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+    if (!isOffsetMeasured(heights.current, contentOffset.y)) {
+      pendingOffset.current = contentOffset.y
+      return
+    }
+    pendingOffset.current = null
     const end = contentSize.height - layoutMeasurement.height
     const reflowing = Math.abs(contentSize.height - contentHeight.current) > 2
     const moved =
       Math.abs(contentOffset.y - Math.min(end, offsetOf(heights.current, anchor.current))) > 1
     if (!moved || reflowing || !navigation.isFocused()) return
-    anchor.current = anchorAt(heights.current, contentOffset.y)
-    onParagraph?.(Math.max(0, anchor.current.block - 1))
+    moveAnchor(contentOffset.y)
   }
 
   return {
@@ -54,7 +66,9 @@ export function useReadingPosition(
     measure: (block, { nativeEvent }) => {
       if (nativeEvent.layout.height === 0) return
       heights.current[block] = nativeEvent.layout.height
-      if (block <= anchor.current.block) restore()
+      const offset = pendingOffset.current
+      if (offset !== null && isOffsetMeasured(heights.current, offset)) moveAnchor(offset)
+      else if (block <= anchor.current.block) restore()
     },
   }
 }
