@@ -35,11 +35,11 @@ export function listPieces({ book, stops }: Chart): Piece[] {
       ...passagesOf(entry).map((passage) => passageAt(at, passage)),
     ]
   })
+  const allStops = [...stops.values()]
   const inRecaps = book.chapters.flatMap(({ chapter, recap }) => {
-    const at = [...stops.values()].filter(({ scene }) => scene.chapterId === chapter.id)
+    const at = allStops.filter(({ scene }) => scene.chapterId === chapter.id)
     return recap?.passages.map((passage) => passageAt(at, passage)) ?? []
   })
-  const allStops = [...stops.values()]
   const inReminders = book.scope.reminderPassages.map((passage) => passageAt(allStops, passage))
   return [...inScenes, ...inRecaps, ...inReminders]
 }
